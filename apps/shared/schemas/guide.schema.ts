@@ -1,0 +1,52 @@
+import { Type, type Static } from '@sinclair/typebox';
+import { Nullable, StringEnum, TimestampSchema } from './common.schema';
+import { CityKeySchema } from './location.schema';
+
+export const GUIDE_SECTION_KEYS = [
+  'food',
+  'culture',
+  'things_to_do',
+  'curiosities',
+  'events',
+  'news',
+  'weekend',
+] as const;
+export type GuideSectionKey = (typeof GUIDE_SECTION_KEYS)[number];
+
+export const GuideQuerySchema = Type.Object({ cityKey: CityKeySchema });
+
+const GuideSourceSchema = Type.Object({
+  title: Type.String(),
+  url: Type.String(),
+  license: Nullable(Type.String()),
+});
+export type GuideSource = Static<typeof GuideSourceSchema>;
+
+/** A paragraph (`text` alone), or a titled entry such as a sight, a headline or an event. */
+const GuideItemSchema = Type.Object({
+  title: Nullable(Type.String()),
+  text: Type.String(),
+  url: Nullable(Type.String()),
+  eventId: Nullable(Type.String()),
+});
+export type GuideItem = Static<typeof GuideItemSchema>;
+
+const GuideSectionSchema = Type.Object({
+  key: StringEnum(GUIDE_SECTION_KEYS),
+  /** `items` as plain text, separated by empty lines. */
+  body: Type.String(),
+  items: Type.Array(GuideItemSchema),
+  sources: Type.Array(GuideSourceSchema, { minItems: 1 }),
+  updatedAt: TimestampSchema,
+});
+export type GuideSection = Static<typeof GuideSectionSchema>;
+
+export const CityGuideSchema = Type.Object({
+  cityKey: Type.String(),
+  cityName: Type.String(),
+  locale: Type.String(),
+  sections: Type.Array(GuideSectionSchema),
+  generatedAt: TimestampSchema,
+  status: StringEnum(['fresh', 'stale', 'failed']),
+});
+export type CityGuide = Static<typeof CityGuideSchema>;

@@ -1,0 +1,33 @@
+import { Type, type Static } from '@sinclair/typebox';
+import {
+  CoordinatesSchema,
+  Nullable,
+  RequestText,
+  TimestampSchema,
+} from './common.schema';
+
+export const CityKeySchema = RequestText(100);
+
+export const CoveredCitySchema = Type.Object({
+  key: Type.String(),
+  name: Type.String(),
+  ...CoordinatesSchema.properties,
+  radiusKm: Type.Number(),
+});
+export type CoveredCity = Static<typeof CoveredCitySchema>;
+
+export const LocationInfoSchema = Type.Object({
+  cityKey: Nullable(Type.String()),
+  cityName: Nullable(Type.String()),
+  neighbourhoodName: Nullable(Type.String()),
+  timezone: Type.String(),
+  utcOffsetMinutes: Type.Integer(),
+  /** A daylight saving change within the planning range. The phone has no timezone database. */
+  nextOffsetChange: Nullable(
+    Type.Object({
+      startsAt: TimestampSchema,
+      utcOffsetMinutes: Type.Integer(),
+    }),
+  ),
+});
+export type LocationInfo = Static<typeof LocationInfoSchema>;

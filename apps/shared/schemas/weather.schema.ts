@@ -1,0 +1,39 @@
+import { Type, type Static } from '@sinclair/typebox';
+import {
+  CoordinatesSchema,
+  Nullable,
+  ReferenceTimeSchema,
+  StringEnum,
+  TimestampSchema,
+} from './common.schema';
+
+const WeatherConditionSchema = StringEnum([
+  'clear',
+  'cloud',
+  'rain',
+  'snow',
+  'storm',
+]);
+export type WeatherCondition = Static<typeof WeatherConditionSchema>;
+
+export const WeatherQuerySchema = Type.Object({
+  ...CoordinatesSchema.properties,
+  referenceTime: Type.Optional(ReferenceTimeSchema),
+});
+export type WeatherQuery = Static<typeof WeatherQuerySchema>;
+
+export const WeatherSnapshotSchema = Type.Object({
+  ...CoordinatesSchema.properties,
+  tempC: Type.Number(),
+  condition: WeatherConditionSchema,
+  isDay: Type.Boolean(),
+  fetchedAt: TimestampSchema,
+  /** The first change between dry and wet within three hours. */
+  change: Nullable(
+    Type.Object({
+      condition: WeatherConditionSchema,
+      startsAt: TimestampSchema,
+    }),
+  ),
+});
+export type WeatherSnapshot = Static<typeof WeatherSnapshotSchema>;
