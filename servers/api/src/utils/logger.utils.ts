@@ -1,0 +1,34 @@
+import type { FastifyRequest } from 'fastify';
+import pg from 'pg';
+import { pino, type DestinationStream, type Logger } from 'pino';
+import { getErrorCode, getErrorMessage } from './error.utils';
+
+/** Logs the route pattern, because the URL holds coordinates and tokens. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+/** Omits the values that PostgreSQL quotes in messages, and every extra error property. */
+function serializeError(error: unknown): object {
+  const message = getErrorMessage(error);
+  const stackLines =
+    error instanceof Error ? error.stack?.split('\n') : undefined;
+  return {
+    code: getErrorCode(error),
+    message:
+      error instanceof pg.DatabaseError
+        ? message.replace(/: ".*"/s, '')
+        : message,
+    stack: stackLines?.filter(line => line.startsWith('    at ')).join('\n'),
+  };
+}
+
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino(
+    { level, serializers: { req: serializeRequest, err: serializeError } },
+    destination,
+  );
+}
