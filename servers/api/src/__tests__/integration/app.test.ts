@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest';
+import { createLogger } from '../../utils/logger.utils';
+import { createTestApp } from '../helpers/test-app';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database } = await setUpDatabase();
+
+test('GET /health answers 200 when the database answers', async () => {
+  const app = await createTestApp({ database });
+
+  const response = await app.inject('/health');
+
+  expect(response.json()).toEqual({ data: { status: 'ok' } });
+});
+
+test.each([
+  ['/missing', 'route_not_found'],
+  ['/%zz', 'bad_request'],
+])('GET %s has the error code %s', async (url, expectedCode) => {
+  const app = await createTestApp({ database });
+
+  const response = await app.inject(url);
+
+  expect(response.json().error.code).toBe(expectedCode);
+});
+
+test('an unexpected error hides its message', async () => {
+  const app = await createTestApp({ database, logger: createLogger('silent') });
+  app.get('/failure', () => {
+    throw new Error('internal detail');
+  });
+
+  const response = await app.inject('/failure');
+
+  expect(response.json()).toEqual({
+    error: { code: 'internal_error', message: 'Internal server error' },
+  });
+});
+
+test('requests with a refused token count towards the rate limit', async () => {
+  const app = await createTestApp({
+    database,
+    environment: { RATE_LIMIT_PER_MINUTE: '1' },
+  });
+  const request = {
+    url: '/docs/json',
+    headers: { authorization: 'Bearer unknown' },
+  };
+
+  const responses = [await app.inject(request), await app.inject(request)];
+
+  expect(responses.map(response => response.statusCode)).toEqual([401, 429]);
+});
+
+test.each([
+  ['false', '127.0.0.1'],
+  ['true', '192.0.2.2'],
+  ['127.0.0.1,192.0.2.2', '192.0.2.1'],
+])(
+  'with TRUST_PROXY=%s the client address is %s',
+  async (trustProxy, expectedAddress) => {
+    const app = await createTestApp({
+      database,
+      environment: { TRUST_PROXY: trustProxy },
+    });
+    app.get('/address', async request => request.ip);
+
+    const response = await app.inject({
+      url: '/address',
+      headers: { 'x-forwarded-for': '192.0.2.1, 192.0.2.2' },
+    });
+
+    expect(response.body).toBe(expectedAddress);
+  },
+);
+
+test('the OpenAPI document lists the routes', async () => {
+  const app = await createTestApp({ database });
+
+  const response = await app.inject('/docs/json');
+
+  expect(response.json().paths).toHaveProperty(['/health']);
+});

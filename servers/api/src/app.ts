@@ -1,0 +1,81 @@
+import { MINUTE_MS, SECOND_MS } from '@cityvane/shared';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { authPlugin } from './plugins/auth.plugin';
+import { errorPlugin, sendError } from './plugins/error.plugin';
+import { openApiPlugin } from './plugins/openapi.plugin';
+import { validationPlugin } from './plugins/validation.plugin';
+import { accountRoutes } from './routes/account.routes';
+import { authRoutes } from './routes/auth.routes';
+import { eventRoutes } from './routes/event.routes';
+import { guideRoutes } from './routes/guide.routes';
+import { healthRoutes } from './routes/health.routes';
+import { locationRoutes } from './routes/location.routes';
+import { photoRoutes } from './routes/photo.routes';
+import { placeRoutes } from './routes/place.routes';
+import { ratingRoutes } from './routes/rating.routes';
+import { savedPlaceRoutes } from './routes/saved-place.routes';
+import { searchRoutes } from './routes/search.routes';
+import { subscriptionRoutes } from './routes/subscription.routes';
+import { topicRoutes } from './routes/topic.routes';
+import { weatherRoutes } from './routes/weather.routes';
+import type { AppDependencies } from './types/dependency.types';
+
+const ROUTE_PLUGINS = [
+  healthRoutes,
+  locationRoutes,
+  placeRoutes,
+  photoRoutes,
+  searchRoutes,
+  weatherRoutes,
+  eventRoutes,
+  guideRoutes,
+  authRoutes,
+  accountRoutes,
+  subscriptionRoutes,
+  savedPlaceRoutes,
+  ratingRoutes,
+  topicRoutes,
+];
+
+const MAX_BODY_BYTES = 16 * 1024;
+const MAX_PATH_PARAMETER_LENGTH = 600;
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** "true" trusts private networks only: trusting every hop would let a client choose its address. */
+function parseTrustProxy(value: string): string | false {
+  if (value === 'true') {
+    return 'loopback,linklocal,uniquelocal';
+  }
+  return value === 'false' ? false : value;
+}
+
+export async function createApp(
+  dependencies: AppDependencies,
+): Promise<FastifyInstance> {
+  const { config } = dependencies;
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({
+    loggerInstance,
+    trustProxy: parseTrustProxy(config.TRUST_PROXY),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+    frameworkErrors: sendError,
+  });
+
+  await app.register(errorPlugin);
+  await app.register(validationPlugin);
+  await app.register(helmet);
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+  });
+  await app.register(openApiPlugin);
+  await app.register(authPlugin, dependencies);
+  for (const routePlugin of ROUTE_PLUGINS) {
+    await app.register(routePlugin, dependencies);
+  }
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { RoutePlugin } from '../types/route.types';
+
+export const authRoutes: RoutePlugin = async () => {};
