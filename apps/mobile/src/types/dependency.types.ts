@@ -1,0 +1,98 @@
+import type {
+  Clock,
+  Coordinates,
+  CoveredCity,
+  PlanId,
+  PurchaseReceipt,
+  PushGateway,
+} from '@cityvane/shared';
+import type { ComponentType } from 'react';
+
+/** "denied" means that only the system settings can grant it; "undetermined" can be requested. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export type PermissionName = 'location' | 'notifications';
+
+export interface Permissions {
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface LocationProvider {
+  /** Rejects after a timeout, or when location services are off. */
+  getCurrentPosition(): Promise<Coordinates>;
+}
+
+export interface TokenStorage {
+  loadToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface CacheStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface BillingPlan {
+  id: PlanId;
+  /** In the currency's main unit, to compare plans. */
+  priceAmount: number;
+  /** Formatted by the store, such as "€3.99". */
+  priceText: string;
+}
+
+export interface Billing {
+  getPlans(): Promise<BillingPlan[]>;
+  /** Resolves to null when the user cancels, and rejects when the payment fails. */
+  purchase(plan: PlanId): Promise<PurchaseReceipt | null>;
+  /** Resolves to null when the store account has no purchase. */
+  restore(): Promise<PurchaseReceipt | null>;
+}
+
+export interface CalendarEntry {
+  title: string;
+  /** For an all-day entry: UTC midnight of the first date, and of the date after the last. */
+  startsAt: Date;
+  endsAt: Date;
+  isAllDay: boolean;
+  location: string;
+  notes: string;
+}
+
+export interface SystemActions {
+  openUrl(url: string): Promise<void>;
+  shareText(content: { title: string; message: string }): Promise<void>;
+  /** Opens the system's event editor with `entry` filled in. */
+  addCalendarEntry(entry: CalendarEntry): Promise<void>;
+}
+
+export interface MapProps {
+  /** The map brings the pin into view when it changes. */
+  pin: Coordinates;
+  pinLabel: string;
+  cities: CoveredCity[];
+  /** The heights, in points, that floating controls cover. */
+  insets: { top: number; bottom: number };
+  /** Called after the pin is dragged or the map is tapped. */
+  onPinChange(pin: Coordinates): void;
+}
+
+export interface AppDependencies {
+  apiBaseUrl: string;
+  clock: Clock;
+  /** Null in a build without a billing vendor. */
+  billing: Billing | null;
+  /** Null in a build without a push vendor. */
+  pushGateway: Pick<PushGateway, 'register' | 'onReceive'> | null;
+  permissions: Permissions;
+  location: LocationProvider;
+  tokenStorage: TokenStorage;
+  cacheStorage: CacheStorage;
+  system: SystemActions;
+  MapView: ComponentType<MapProps>;
+  /** Fills its parent with the tab bar's translucent background. */
+  BlurBackground: ComponentType;
+}
