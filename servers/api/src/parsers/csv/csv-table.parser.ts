@@ -1,0 +1,164 @@
+import { parse, type InfoRecord } from 'csv-parse/sync';
+import { attempt, maxBy } from 'es-toolkit';
+import type { SkippedRecord } from '../../types/import.types';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_HEADER_LINE_NUMBER = 50;
+
+export interface CsvRow<Column extends string> {
+  lineNumber: number;
+  /** Trimmed cells; '' for an empty cell or an absent optional column. */
+  values: Record<Column, string>;
+}
+
+export interface CsvTable<Column extends string> {
+  rows: CsvRow<Column>[];
+  /** Rows whose cells cannot be assigned to the columns. */
+  skippedRecords: SkippedRecord[];
+}
+
+interface CsvColumns<Column extends string> {
+  requiredColumns: readonly Column[];
+  optionalColumns?: readonly Column[];
+}
+
+interface CsvHeader {
+  lineNumber: number;
+  delimiter: string;
+  columnKeys: string[];
+}
+
+interface CsvRecord {
+  lineNumber: number;
+  cells: string[];
+}
+
+/** Makes "Place ID", "place_id" and "placeId" equal. */
+function toColumnKey(columnName: string): string {
+  return columnName.toLowerCase().replace(/[\s_-]/g, '');
+}
+
+function parseHeaderCandidates(lines: string[]): CsvHeader[] {
+  const declaredDelimiter = /^\s*"?sep=(.)/i.exec(lines[0] ?? '')?.[1];
+  const delimiters = declaredDelimiter ? [declaredDelimiter] : DELIMITERS;
+  return lines.slice(0, MAX_HEADER_LINE_NUMBER).flatMap((line, lineIndex) =>
+    delimiters.map(delimiter => {
+      // A title line, or a line read with the wrong delimiter, need not be valid CSV.
+      const [, records] = attempt(() => parseRecords(line, delimiter));
+      const columnKeys = records?.[0]?.cells.map(toColumnKey) ?? [];
+      return { lineNumber: lineIndex + 1, delimiter, columnKeys };
+    }),
+  );
+}
+
+/** The header is the line and delimiter that yield the most known column names. */
+function findHeader(
+  lines: string[],
+  { requiredColumns, optionalColumns = [] }: CsvColumns<string>,
+): CsvHeader {
+  const columns = [...requiredColumns, ...optionalColumns];
+  const countOccurrences = (header: CsvHeader, column: string): number =>
+    header.columnKeys.filter(key => key === toColumnKey(column)).length;
+  const header = maxBy(
+    parseHeaderCandidates(lines),
+    candidate =>
+      columns.filter(column => countOccurrences(candidate, column) > 0).length,
+  );
+  const missingColumns = requiredColumns.filter(
+    column => !header || countOccurrences(header, column) === 0,
+  );
+  if (!header || missingColumns.length > 0) {
+    throw new Error(
+      `the CSV header lacks the column ${missingColumns.join(', ')}; the columns are ${columns.join(', ')}`,
+    );
+  }
+  const repeatedColumn = columns.find(
+    column => countOccurrences(header, column) > 1,
+  );
+  if (repeatedColumn) {
+    throw new Error(`the CSV header repeats the column ${repeatedColumn}`);
+  }
+  return header;
+}
+
+function parseRecords(
+  text: string,
+  delimiter: string,
+  lineOffset = 0,
+): CsvRecord[] {
+  const records: CsvRecord[] = [];
+  parse('\n'.repeat(lineOffset) + text, {
+    delimiter,
+    record_delimiter: '\n',
+    trim: true,
+    relax_quotes: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+    on_record: (cells: string[], { lines }: InfoRecord) => {
+      // `lines` is the last line of a record whose quoted cells span several.
+      const lineBreakCount = cells.join('').split('\n').length - 1;
+      records.push({ lineNumber: lines - lineBreakCount, cells });
+      return null;
+    },
+  });
+  return records;
+}
+
+/** A spreadsheet writes every cell of every row, so a short, unterminated last row was cut off. */
+function assertNotTruncated(
+  text: string,
+  records: CsvRecord[],
+  columnCount: number,
+): void {
+  const firstShortRecord = records.find(
+    record => record.cells.length < columnCount,
+  );
+  if (
+    records.length > 1 &&
+    firstShortRecord &&
+    firstShortRecord === records.at(-1) &&
+    !/[\r\n]\s*$/.test(text.slice(-100))
+  ) {
+    throw new Error(
+      `the CSV is truncated: line ${firstShortRecord.lineNumber} ends after ${firstShortRecord.cells.length} of ${columnCount} cells`,
+    );
+  }
+}
+
+/** Reads a table as spreadsheets save it. Unknown columns, title rows and empty rows are ignored. */
+export function parseCsvTable<Column extends string>(
+  text: string,
+  { requiredColumns, optionalColumns = [] }: CsvColumns<Column>,
+): CsvTable<Column> {
+  const lines = text.replace(/^\uFEFF/, '').split(/\r*\n|\r/);
+  const { lineNumber, delimiter, columnKeys } = findHeader(lines, {
+    requiredColumns,
+    optionalColumns,
+  });
+  const body = lines.slice(lineNumber).join('\n');
+  const records = parseRecords(body, delimiter, lineNumber);
+  assertNotTruncated(text, records, columnKeys.length);
+
+  const columnIndexes = [...requiredColumns, ...optionalColumns].map(
+    column => [column, columnKeys.indexOf(toColumnKey(column))] as const,
+  );
+  const table: CsvTable<Column> = { rows: [], skippedRecords: [] };
+  for (const record of records) {
+    if (record.cells.slice(columnKeys.length).some(cell => cell !== '')) {
+      table.skippedRecords.push({
+        reason: `more cells than the header has columns; quote cells that contain ${JSON.stringify(delimiter)}`,
+        label: `line ${record.lineNumber}`,
+      });
+      continue;
+    }
+    const values = Object.fromEntries(
+      columnIndexes.map(([column, index]) => [
+        column,
+        record.cells[index]?.trim() ?? '',
+      ]),
+    ) as Record<Column, string>;
+    table.rows.push({ lineNumber: record.lineNumber, values });
+  }
+  return table;
+}
