@@ -1,0 +1,143 @@
+import { isWebUrl } from '@cityvane/shared';
+import { DetectError, parseFeed, type AnyFeed, type AtomFeed } from 'feedsmith';
+import type { Headline } from '../../types/guide.types';
+import type { SkippedRecord } from '../../types/import.types';
+import { convertHtmlToText } from '../../utils/html.utils';
+
+const MAX_TITLE_LENGTH = 300;
+
+interface FeedItem {
+  title?: string;
+  link?: string;
+  date?: string;
+}
+
+interface ParsedNewsFeed {
+  siteUrl: string | null;
+  headlines: Headline[];
+  skippedRecords: SkippedRecord[];
+}
+
+function readFeed(text: string): AnyFeed {
+  if (text.trim() === '') {
+    throw new Error('The news feed is empty');
+  }
+  if (/^\s*<(!doctype html|html)/i.test(text)) {
+    throw new Error('The news feed is an HTML page, not RSS or Atom');
+  }
+  try {
+    return parseFeed(text);
+  } catch (error) {
+    throw new Error(
+      error instanceof DetectError
+        ? 'The news feed is not RSS or Atom'
+        : 'The news feed is truncated or is not well-formed XML',
+      { cause: error },
+    );
+  }
+}
+
+function findAlternateLink(
+  links: AtomFeed.Link<string>[] = [],
+): string | undefined {
+  return links.find(({ rel = 'alternate' }) => rel === 'alternate')?.href;
+}
+
+function normalizeFeed({ format, feed }: AnyFeed): {
+  link?: string;
+  items?: FeedItem[];
+} {
+  switch (format) {
+    case 'rss':
+      return {
+        link: feed.link,
+        items: feed.items?.map(({ title, link, guid, pubDate, dc }) => ({
+          title,
+          link:
+            link ??
+            (guid?.isPermaLink !== false && isWebUrl(guid?.value ?? '')
+              ? guid?.value
+              : undefined),
+          date: pubDate ?? dc?.dates?.[0],
+        })),
+      };
+    case 'rdf':
+      return {
+        link: feed.link,
+        items: feed.items?.map(({ title, link, dc }) => ({
+          title,
+          link,
+          date: dc?.dates?.[0],
+        })),
+      };
+    case 'atom':
+      return {
+        link: findAlternateLink(feed.links),
+        items: feed.entries?.map(({ title, links, published, updated }) => ({
+          title: title?.value,
+          link: findAlternateLink(links),
+          date: published ?? updated,
+        })),
+      };
+    case 'json':
+      throw new Error('The news feed is a JSON Feed, not RSS or Atom');
+  }
+}
+
+function resolveWebUrl(
+  link: string | undefined,
+  baseUrl: string | undefined,
+): string | null {
+  if (!link || !URL.canParse(link, baseUrl)) {
+    return null;
+  }
+  const { href } = new URL(link, baseUrl);
+  return isWebUrl(href) ? href : null;
+}
+
+/** A date without a zone is read as UTC, so that the server's timezone has no effect. */
+function parseDate(date = ''): string | null {
+  const lacksZone = /[ T]\d?\d:\d\d(:[\d.]+)?$/.test(date);
+  const time = Date.parse(lacksZone ? `${date}Z` : date);
+  return Number.isNaN(time) ? null : new Date(time).toISOString();
+}
+
+function parseItem(
+  item: FeedItem,
+  index: number,
+  baseUrl: string | undefined,
+): Headline | SkippedRecord {
+  const title = convertHtmlToText(item.title ?? '');
+  const url = resolveWebUrl(item.link, baseUrl);
+  const label = `item ${index + 1}`;
+  if (title === '') {
+    return { reason: 'no title', label };
+  }
+  if (title.length > MAX_TITLE_LENGTH) {
+    return { reason: `title exceeds ${MAX_TITLE_LENGTH} characters`, label };
+  }
+  return url
+    ? { title, url, publishedAt: parseDate(item.date) }
+    : { reason: 'no http or https link', label: title };
+}
+
+/** Reads RSS or Atom. Relative links resolve against the feed's site, else against `location`. */
+export function parseNewsFeed(text: string, location: string): ParsedNewsFeed {
+  const { link, items = [] } = normalizeFeed(readFeed(text));
+  // feedsmith accepts a document that is cut between two elements.
+  if (!/<\/(\w+:)?(rss|feed|rdf)\s*>/i.test(text)) {
+    throw new Error(
+      'The news feed is truncated: its root element is not closed',
+    );
+  }
+  const feedUrl = isWebUrl(location) ? location : undefined;
+  const siteUrl = resolveWebUrl(link, feedUrl);
+  const results = items.map((item, index) =>
+    parseItem(item, index, siteUrl ?? feedUrl),
+  );
+  return {
+    siteUrl,
+    headlines: results.filter(result => 'url' in result),
+    skippedRecords: results.filter(result => 'reason' in result),
+  };
+}
