@@ -1,3 +1,30 @@
+import {
+  CityGuideSchema,
+  DataResponse,
+  GuideQuerySchema,
+} from '@cityvane/shared';
+import { requirePremium } from '../services/access.service';
+import { findCityGuide } from '../services/guide.service';
 import type { RoutePlugin } from '../types/route.types';
+import { ApiError } from '../utils/api-error';
 
-export const guideRoutes: RoutePlugin = async () => {};
+export const guideRoutes: RoutePlugin = async (app, dependencies) => {
+  app.get(
+    '/guide',
+    {
+      schema: {
+        summary: "Premium. A city's guide, with the sources of each section",
+        querystring: GuideQuerySchema,
+        response: { 200: DataResponse(CityGuideSchema) },
+      },
+    },
+    async request => {
+      requirePremium(request.user, 'The city guide');
+      const guide = await findCityGuide(dependencies, request.query.cityKey);
+      if (!guide) {
+        throw new ApiError(404, 'city_not_found', 'cityKey matches no city');
+      }
+      return { data: guide };
+    },
+  );
+};

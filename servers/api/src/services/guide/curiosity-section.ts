@@ -1,0 +1,56 @@
+import { orderBy } from 'es-toolkit';
+import {
+  extractOpening,
+  type Excerpt,
+  type QuotedTexts,
+} from './article-excerpts';
+import { scoreCuriosity } from './sentence-rules';
+
+const MAX_CURIOSITY_COUNT = 5;
+const MIN_CURIOSITY_SCORE = 2;
+/** Wikivoyage uses the same box for anecdotes and for advice. */
+const ADVICE =
+  /\b(costs?|prices?|pricey|fares?|tickets?|pass(es)?|cards?|visas?|scams?|tipping|warning|beware|closed|closures?|construction|taxis?|hotels?|addresses)\b/i;
+
+function listAnecdotes(passages: Excerpt[]): Excerpt[] {
+  const sidebars = passages.filter(passage => passage.kind === 'sidebar');
+  const adviceTitles = sidebars
+    .filter(({ title, sentences }) => ADVICE.test(`${title} ${sentences[0]}`))
+    .map(sidebar => sidebar.title);
+  return sidebars.filter(({ title }) => !adviceTitles.includes(title));
+}
+
+/** Lists single sentences about the city itself, the most curious first. */
+function listFacts(passages: Excerpt[]): Excerpt[] {
+  const facts = passages
+    .filter(
+      ({ kind, topic }) =>
+        kind !== 'sidebar' && topic !== 'practical' && topic !== 'trips',
+    )
+    .flatMap(passage =>
+      // The later sentences of an entry often have no subject.
+      passage.sentences
+        .slice(0, passage.kind === 'entry' ? 1 : undefined)
+        .map(sentence => ({
+          ...passage,
+          sentences: [sentence],
+          score: scoreCuriosity(sentence),
+        })),
+    )
+    .filter(fact => fact.score >= MIN_CURIOSITY_SCORE);
+  return orderBy(facts, ['score'], ['desc']);
+}
+
+export function selectCuriosities(
+  passages: Excerpt[],
+  quotedTexts: QuotedTexts,
+): Excerpt[] {
+  const curiosities = [...listAnecdotes(passages), ...listFacts(passages)]
+    .flatMap(passage =>
+      extractOpening(passage, sentence => !quotedTexts.has(sentence)),
+    )
+    .filter(excerpt => quotedTexts.add(excerpt))
+    .slice(0, MAX_CURIOSITY_COUNT);
+  // An untitled item would read as part of a titled one above it.
+  return orderBy(curiosities, [({ title }) => title !== null], ['asc']);
+}
