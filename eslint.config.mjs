@@ -38,6 +38,13 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],
+    rules: {
+      // Module augmentation needs an interface, even one without members.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

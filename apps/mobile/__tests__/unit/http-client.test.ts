@@ -1,0 +1,92 @@
+import { PlaceSchema } from '@cityvane/shared';
+import { createHttpClient } from '../../src/services/http-client';
+import {
+  createErrorResponse,
+  createRawResponse,
+  installMockApi,
+  NETWORK_FAILURE,
+  TIMEOUT_FAILURE,
+} from '../helpers/mock-api';
+import { buildPlace } from '../helpers/record-builders';
+
+function setUpClient(response) {
+  const api = installMockApi({ 'GET /resource': response });
+  const options = {
+    baseUrl: 'https://api.cityvane.test',
+    getToken: jest.fn(() => 'secret-token'),
+    onResponse: jest.fn(),
+    onTokenRefused: jest.fn(),
+    onPremiumRequired: jest.fn(),
+    onNoResponse: jest.fn(),
+  };
+  const client = createHttpClient(options);
+  const requestError = () =>
+    client.sendRequest('/resource').catch(error => error);
+  return { api, options, client, requestError };
+}
+
+test('a request carries the bearer token', async () => {
+  const { api, client } = setUpClient({});
+
+  await client.sendRequest('/resource');
+
+  expect(api.getLastRequest('GET /resource').authorization).toBe(
+    'Bearer secret-token',
+  );
+});
+
+test('a response that violates its schema is rejected', async () => {
+  const { client } = setUpClient(buildPlace({ rating: '8.4' }));
+
+  await expect(
+    client.requestData('/resource', PlaceSchema),
+  ).rejects.toMatchObject({ code: 'invalid_response' });
+});
+
+test.each([
+  [401, 'onTokenRefused'],
+  [403, 'onPremiumRequired'],
+])('status %i calls %s', async (status, callbackName) => {
+  const { options, requestError } = setUpClient(createErrorResponse(status));
+
+  await requestError();
+
+  expect(options[callbackName]).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [TIMEOUT_FAILURE, true],
+  [NETWORK_FAILURE, false],
+])('%p is reported with isTimeout=%p', async (failure, isTimeout) => {
+  const { options, requestError } = setUpClient(failure);
+
+  await requestError();
+
+  expect(options.onNoResponse).toHaveBeenCalledWith({ isTimeout });
+});
+
+test('a late 401 for a replaced token does not end the new session', async () => {
+  const { options, requestError } = setUpClient(createErrorResponse(401));
+
+  const pendingRequest = requestError();
+  options.getToken.mockReturnValue('newer-token');
+  await pendingRequest;
+
+  expect(options.onTokenRefused).not.toHaveBeenCalled();
+});
+
+test("a proxy's 401 page does not end the session", async () => {
+  const { options, requestError } = setUpClient(
+    createRawResponse(401, '<html>Log in to the Wi-Fi</html>'),
+  );
+
+  await requestError();
+
+  expect(options.onTokenRefused).not.toHaveBeenCalled();
+});
+
+test('a serialized error does not contain the token', async () => {
+  const { requestError } = setUpClient(NETWORK_FAILURE);
+
+  expect(JSON.stringify(await requestError())).not.toContain('secret-token');
+});

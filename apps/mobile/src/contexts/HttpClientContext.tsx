@@ -1,0 +1,70 @@
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { createHttpClient, type HttpClient } from '../services/http-client';
+import { ACCOUNT_QUERY_KEY } from '../services/query-client';
+import { resetPremiumOptions } from '../store/search.slice';
+import { setOffline } from '../store/session.slice';
+import { endSession } from '../store/session.thunks';
+import { useAppStore } from '../store/store.hooks';
+import { useDependencies } from './DependenciesContext';
+import { useSetPaywallRequest } from './PaywallContext';
+import { useShowToast } from './ToastContext';
+import { useRequiredContext } from './useRequiredContext';
+
+const HttpClientContext = createContext<HttpClient | null>(null);
+
+/** Connects the HTTP client's app-wide outcomes to the store, the Paywall and the toast. */
+export function HttpClientProvider({
+  children,
+}: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const { apiBaseUrl } = useDependencies();
+  const store = useAppStore();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const setPaywallRequest = useSetPaywallRequest();
+
+  const httpClient = useMemo(
+    () =>
+      createHttpClient({
+        baseUrl: apiBaseUrl,
+        getToken: () => store.getState().session.token,
+        onResponse: () => store.dispatch(setOffline(false)),
+        onTokenRefused: () => {
+          store.dispatch(endSession());
+          showToast({ message: t('common.errors.signedOut') });
+        },
+        onPremiumRequired: () => {
+          store.dispatch(resetPremiumOptions());
+          queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+          setPaywallRequest(
+            openRequest => openRequest ?? { feature: 'general' },
+          );
+        },
+        onNoResponse: ({ isTimeout }) => {
+          // Background refetches keep failing while offline; one toast is enough.
+          if (!store.getState().session.isOffline) {
+            showToast({
+              message: t(
+                isTimeout ? 'common.errors.timeout' : 'common.errors.offline',
+              ),
+            });
+          }
+          store.dispatch(setOffline(true));
+        },
+      }),
+    [apiBaseUrl, queryClient, setPaywallRequest, showToast, store, t],
+  );
+
+  return <HttpClientContext value={httpClient}>{children}</HttpClientContext>;
+}
+
+export function useHttpClient(): HttpClient {
+  return useRequiredContext(HttpClientContext);
+}

@@ -1,0 +1,63 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Provider } from 'react-redux';
+import {
+  createPersistOptions,
+  createQueryClient,
+} from '../services/query-client';
+import { createAppStore } from '../store/store';
+import { useAppStore } from '../store/store.hooks';
+import { persistStore, restoreStore } from '../store/store.persistence';
+import { useDependencies } from './DependenciesContext';
+
+/** Renders its children once the stored state is loaded, so that their first frame has it. */
+function RestoreGate({ children }: PropsWithChildren): ReactNode {
+  const dependencies = useDependencies();
+  const store = useAppStore();
+  const isRestoringQueries = useIsRestoring();
+  const [isStoreRestored, setStoreRestored] = useState(false);
+
+  useEffect(() => {
+    restoreStore(store, dependencies).then(() => setStoreRestored(true));
+  }, [store, dependencies]);
+
+  // A layout effect subscribes before the children's effects dispatch.
+  useLayoutEffect(
+    () =>
+      isStoreRestored
+        ? persistStore(store, dependencies.cacheStorage)
+        : undefined,
+    [isStoreRestored, store, dependencies],
+  );
+
+  return isStoreRestored && !isRestoringQueries ? children : null;
+}
+
+/** Provides the Redux store and the query cache. */
+export function StateProvider({ children }: PropsWithChildren): ReactElement {
+  const dependencies = useDependencies();
+  const [queryClient] = useState(createQueryClient);
+  const [store] = useState(() => createAppStore({ dependencies, queryClient }));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(dependencies.cacheStorage),
+  );
+
+  return (
+    <Provider store={store}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+      >
+        <RestoreGate>{children}</RestoreGate>
+      </PersistQueryClientProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `callback` each time the app returns to the foreground. */
+export function useForegroundEffect(callback: () => void): void {
+  const onForeground = useEffectEvent(callback);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        onForeground();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+}

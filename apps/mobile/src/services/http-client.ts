@@ -1,0 +1,139 @@
+import {
+  DataResponse,
+  ErrorResponseSchema,
+  PageResponse,
+  SECOND_MS,
+  type Page,
+} from '@cityvane/shared';
+import type { Static, TSchema } from '@sinclair/typebox';
+import { Value } from '@sinclair/typebox/value';
+import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
+import { RequestError } from './request-error';
+
+const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
+
+interface HttpClientOptions {
+  baseUrl: string;
+  getToken(): string | null;
+  onResponse(): void;
+  onTokenRefused(): void;
+  onPremiumRequired(): void;
+  onNoResponse(failure: { isTimeout: boolean }): void;
+}
+
+type RequestOptions = Pick<
+  AxiosRequestConfig,
+  'method' | 'params' | 'data' | 'signal'
+>;
+
+/** Every method rejects with a RequestError. */
+export interface HttpClient {
+  /** Resolves to the response's validated `data`. */
+  requestData<Schema extends TSchema>(
+    url: string,
+    schema: Schema,
+    options?: RequestOptions,
+  ): Promise<Static<Schema>>;
+  requestPage<Schema extends TSchema>(
+    url: string,
+    itemSchema: Schema,
+    options?: RequestOptions,
+  ): Promise<Page<Static<Schema>>>;
+  /** For a request whose response body is not used. */
+  sendRequest(url: string, options?: RequestOptions): Promise<void>;
+}
+
+function toRequestError(error: AxiosError): RequestError {
+  if (!error.response) {
+    return new RequestError(
+      null,
+      error.code === 'ETIMEDOUT' ? 'timeout' : 'no_response',
+    );
+  }
+  const { status, data } = error.response;
+  return new RequestError(
+    status,
+    Value.Check(ErrorResponseSchema, data)
+      ? data.error.code
+      : 'invalid_response',
+  );
+}
+
+export function createHttpClient(clientOptions: HttpClientOptions): HttpClient {
+  const instance = axios.create({
+    baseURL: clientOptions.baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  function getAuthorization(): string | undefined {
+    const token = clientOptions.getToken();
+    return token === null ? undefined : `Bearer ${token}`;
+  }
+
+  function handleFailure(error: AxiosError): never {
+    const requestError = toRequestError(error);
+    // A late reply to an earlier session's request says nothing about the current session.
+    const isObsolete =
+      error.code === 'ERR_CANCELED' ||
+      error.config?.headers.Authorization !== getAuthorization();
+    // A proxy's or a Wi-Fi portal's own 401 or 403 page is not the API's refusal.
+    if (isObsolete || requestError.code === 'invalid_response') {
+      throw requestError;
+    }
+    if (requestError.status === null) {
+      clientOptions.onNoResponse({
+        isTimeout: requestError.code === 'timeout',
+      });
+    } else if (requestError.status === 401) {
+      clientOptions.onTokenRefused();
+    } else if (requestError.status === 403) {
+      clientOptions.onPremiumRequired();
+    }
+    throw requestError;
+  }
+
+  instance.interceptors.response.use(response => {
+    clientOptions.onResponse();
+    return response;
+  }, handleFailure);
+
+  function request(
+    url: string,
+    options?: RequestOptions,
+  ): Promise<{ status: number; data: unknown }> {
+    return instance.request({
+      url,
+      ...options,
+      headers: { Authorization: getAuthorization() },
+    });
+  }
+
+  async function requestBody<Body>(
+    url: string,
+    schema: TSchema,
+    options?: RequestOptions,
+  ): Promise<Body> {
+    const { status, data } = await request(url, options);
+    if (!Value.Check(schema, data)) {
+      throw new RequestError(status, 'invalid_response');
+    }
+    return data as Body;
+  }
+
+  return {
+    requestData: async (url, schema, options) => {
+      const body = await requestBody<{ data: unknown }>(
+        url,
+        DataResponse(schema),
+        options,
+      );
+      return body.data;
+    },
+    requestPage: (url, itemSchema, options) =>
+      requestBody(url, PageResponse(itemSchema), options),
+    sendRequest: async (url, options) => {
+      await request(url, options);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+import { STALE_TIMES } from '../constants/query.constants';
+import type { CacheStorage } from '../types/dependency.types';
+
+export const ACCOUNT_QUERY_KEY = ['account'];
+
+/** The suffix is the format version: a change to a persisted response's shape needs a new one. */
+export const QUERY_CACHE_KEY = 'cityvane.queries.v1';
+
+focusManager.setEventListener(setFocused => {
+  const subscription = AppState.addEventListener('change', status =>
+    setFocused(status === 'active'),
+  );
+  return () => subscription.remove();
+});
+
+export function createQueryClient(): QueryClient {
+  // A request that fails shows the cached data at once; useReconnect repeats it later.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: STALE_TIMES.short,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Opts a query into the offline cache, which keeps the newest `maxCount` with its first key element. */
+export function getPersistenceOptions(maxCount: number): {
+  gcTime: number;
+  meta: { maxPersistedCount: number };
+} {
+  return { gcTime: Infinity, meta: { maxPersistedCount: maxCount } };
+}
+
+function serializeNewestQueries(client: PersistedClient): string {
+  const newestFirst = [...client.clientState.queries].sort(
+    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const queries = newestFirst.filter(query => {
+    const sameKind = newestFirst.filter(
+      other => other.queryKey[0] === query.queryKey[0],
+    );
+    return sameKind.indexOf(query) < Number(query.meta?.maxPersistedCount);
+  });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
+
+export function createPersistOptions(storage: CacheStorage): PersistOptions {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: QUERY_CACHE_KEY,
+      serialize: serializeNewestQueries,
+    }),
+    maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+    dehydrateOptions: {
+      // The default would drop a query's data after a failed refetch, when it is needed most.
+      shouldDehydrateQuery: query =>
+        query.meta?.maxPersistedCount !== undefined &&
+        query.state.data !== undefined,
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { Units } from '@cityvane/shared';
+import { t } from 'i18next';
+
+const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_MILE = 1609.344;
+
+function roundToTens(value: number): number {
+  return Math.round(value / 10) * 10;
+}
+
+/** One decimal below 10, and none where it would be zero. */
+function roundLongDistance(value: number): number {
+  return Number(value.toFixed(value < 10 ? 1 : 0));
+}
+
+export function formatDistance(distanceM: number, units: Units): string {
+  if (units === 'imperial') {
+    const feet = roundToTens(distanceM / METRES_PER_FOOT);
+    return feet < 1000
+      ? t('common.units.feet', { value: feet })
+      : t('common.units.miles', {
+          value: roundLongDistance(distanceM / METRES_PER_MILE),
+        });
+  }
+  const metres = roundToTens(distanceM);
+  return metres < 1000
+    ? t('common.units.metres', { value: metres })
+    : t('common.units.kilometres', {
+        value: roundLongDistance(distanceM / 1000),
+      });
+}
+
+export function formatTemperature(tempC: number, units: Units): string {
+  return units === 'imperial'
+    ? t('common.units.fahrenheit', { value: Math.round(tempC * 1.8 + 32) })
+    : t('common.units.celsius', { value: Math.round(tempC) });
+}
