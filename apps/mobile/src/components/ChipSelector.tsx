@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING, type ColorName } from '../constants/theme.constants';
+import { FilterChip } from './FilterChip';
+import type { IconDefinition } from './Icon';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconDefinition;
+  iconColor?: ColorName;
+}
+
+interface ChipSelectorProps<Value> {
+  options: ChipOption<Value>[];
+  selectedValue: Value;
+  onSelect(value: Value): void;
+}
+
+/** A horizontally scrolling single choice that keeps the selected chip in view. */
+export function ChipSelector<Value extends string | number | null>({
+  options,
+  selectedValue,
+  onSelect,
+}: ChipSelectorProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = chipOffsets[String(selectedValue)];
+
+  useEffect(() => {
+    if (selectedOffset !== undefined) {
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(0, selectedOffset - SPACING.xxl * 2),
+      });
+    }
+  }, [selectedOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {options.map(({ value, ...chipProps }) => (
+        <FilterChip
+          key={String(value)}
+          {...chipProps}
+          role="radio"
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+          onLayout={({ nativeEvent }) =>
+            setChipOffsets(offsets => ({
+              ...offsets,
+              [String(value)]: nativeEvent.layout.x,
+            }))
+          }
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_HEIGHTS, RADII, SPACING } from '../constants/theme.constants';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface ToastContent {
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+interface ToastProps extends ToastContent {
+  onDismiss(): void;
+}
+
+export function Toast({
+  message,
+  action,
+  onDismiss,
+}: ToastProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      style={[
+        styles.toast,
+        { bottom: insets.bottom + MIN_HEIGHTS.tabBar + SPACING.md },
+      ]}
+    >
+      <AppText role="alert" color="background" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          label={action.label}
+          onPress={runAction}
+          style={styles.action}
+        >
+          <AppText variant="label" color="background">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    position: 'absolute',
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    borderRadius: RADII.button,
+    backgroundColor: colors.text,
+  },
+  message: { flex: 1, paddingVertical: SPACING.md },
+  action: { alignItems: 'center', justifyContent: 'center' },
+}));
