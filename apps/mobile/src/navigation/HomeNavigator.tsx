@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../screens/HomeScreen';
+import { PlaceListScreen } from '../screens/PlaceListScreen';
+import { STACK_SCREEN_OPTIONS } from './navigation.theme';
+import type { HomeStackParams } from './navigation.types';
+
+const HomeStack = createNativeStackNavigator<HomeStackParams>();
+
+export function HomeNavigator(): ReactElement {
+  return (
+    <HomeStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <HomeStack.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ headerShown: false }}
+      />
+      <HomeStack.Screen name="PlaceList" component={PlaceListScreen} />
+    </HomeStack.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function MapPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PaywallSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlaceDetailScreen(): null {
+  return null;
+}

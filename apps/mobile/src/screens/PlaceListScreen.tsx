@@ -1,0 +1,3 @@
+export function PlaceListScreen(): null {
+  return null;
+}

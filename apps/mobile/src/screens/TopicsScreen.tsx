@@ -1,0 +1,3 @@
+export function TopicsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeeklySelectionScreen(): null {
+  return null;
+}
