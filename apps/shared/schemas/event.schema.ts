@@ -49,6 +49,7 @@ export const CityEventSchema = Type.Object({
   /** "Price not listed" when the source states no price. */
   priceText: Type.String(),
   sourceName: Type.String(),
+  /** Empty when neither the event nor its source has a link. */
   sourceUrl: Type.String(),
 });
 export type CityEvent = Static<typeof CityEventSchema>;

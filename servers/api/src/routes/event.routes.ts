@@ -1,3 +1,46 @@
+import {
+  CityEventSchema,
+  DataResponse,
+  EventsQuerySchema,
+  IdParamsSchema,
+  PageResponse,
+} from '@cityvane/shared';
+import {
+  requirePremium,
+  resolveReferenceTime,
+} from '../services/access.service';
+import { getEvent, getEventPage } from '../services/event.service';
 import type { RoutePlugin } from '../types/route.types';
 
-export const eventRoutes: RoutePlugin = async () => {};
+export const eventRoutes: RoutePlugin = async (app, { database, clock }) => {
+  app.addHook('preValidation', async request => {
+    requirePremium(request.user, 'Browsing events');
+  });
+
+  app.get(
+    '/events',
+    {
+      schema: {
+        summary: "Premium. Lists a city's events that overlap a window",
+        querystring: EventsQuerySchema,
+        response: { 200: PageResponse(CityEventSchema) },
+      },
+    },
+    async ({ query, user }) => {
+      const from = resolveReferenceTime(clock, user, query.referenceTime);
+      return getEventPage(database, query, from);
+    },
+  );
+
+  app.get(
+    '/events/:id',
+    {
+      schema: {
+        summary: 'Premium. Returns one event',
+        params: IdParamsSchema,
+        response: { 200: DataResponse(CityEventSchema) },
+      },
+    },
+    async ({ params }) => ({ data: await getEvent(database, params.id) }),
+  );
+};

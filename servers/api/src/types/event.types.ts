@@ -1,0 +1,63 @@
+import type { Coordinates, EventCategoryId } from '@cityvane/shared';
+import type { EventSourceEntry } from './city.types';
+import type { SkippedRecord } from './import.types';
+
+export interface TimeRange {
+  from: Date;
+  /** Exclusive. */
+  to: Date;
+}
+
+export interface EventTimes {
+  startsAt: Date;
+  /** Exclusive: an all-day event ends at the next local midnight. */
+  endsAt: Date | null;
+  isAllDay: boolean;
+}
+
+export interface EventVenue {
+  /** Empty when the source names no venue. */
+  venueName: string;
+  address: string | null;
+  coordinates: Coordinates | null;
+}
+
+/** One occurrence as a parser reads it. Every text is plain text. */
+export interface FeedEvent extends EventTimes, EventVenue {
+  title: string;
+  description: string;
+  categoryNames: string[];
+  priceText: string | null;
+  url: string | null;
+}
+
+export interface EventFeed {
+  events: FeedEvent[];
+  skippedRecords: SkippedRecord[];
+}
+
+/** A row of `source_events`. */
+export interface SourceEvent extends EventTimes, EventVenue {
+  title: string;
+  categoryId: EventCategoryId;
+  description: string | null;
+  priceText: string | null;
+  sourceName: string;
+  sourceUrl: string;
+  sourceVenue: NonNullable<EventSourceEntry['venue']> | null;
+}
+
+/** A row of `events`. */
+export interface PublishedEvent
+  extends Omit<SourceEvent, 'coordinates' | 'sourceVenue'>, Coordinates {
+  id: string;
+  isLocationExact: boolean;
+}
+
+/** The columns of a place that locate an event. */
+export interface VenuePlace extends Coordinates {
+  searchName: string;
+  englishSearchName: string | null;
+  street: string | null;
+  houseNumber: string | null;
+}
