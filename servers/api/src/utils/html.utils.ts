@@ -1,20 +1,37 @@
 import { compile } from 'html-to-text';
 
-const convertHtml = compile({
+/** Their default formats would add capitals or quote marks, or join table cells. */
+const PLAIN_BLOCK_TAGS = [
+  'h1',
+  'h2',
+  'h3',
+  'h4',
+  'h5',
+  'h6',
+  'blockquote',
+  'td',
+  'th',
+];
+
+/** Keeps line breaks, both those of the markup and those in the text. */
+export const convertHtmlToLines = compile({
   wordwrap: false,
+  preserveNewlines: true,
+  limits: { maxDepth: 100 },
   selectors: [
     { selector: 'a', options: { ignoreHref: true } },
     { selector: 'img', format: 'skip' },
-    ...[1, 2, 3, 4, 5, 6].map(level => ({
-      selector: `h${level}`,
-      format: 'block',
-    })),
+    { selector: 'hr', format: 'lineBreak' },
+    ...PLAIN_BLOCK_TAGS.map(selector => ({ selector, format: 'block' })),
   ],
 });
 
-/** Returns one line of plain text, without the characters that PostgreSQL cannot store. */
+/** Returns one line, without the characters that PostgreSQL cannot store. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ').trim();
+}
+
+/** Returns one line of plain text. */
 export function convertHtmlToText(html: string): string {
-  return convertHtml(html)
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .trim();
+  return collapseWhitespace(convertHtmlToLines(html));
 }

@@ -1,0 +1,125 @@
+import type { Coordinates } from '@cityvane/shared';
+import type { EventFeed, EventTimes, FeedEvent } from '../../types/event.types';
+import { parseCsvTable, type CsvRow } from '../csv/csv-table.parser';
+import { addOccurrences } from './event-feed';
+import { parsePriceField } from './event-price';
+import { parseWebUrl, toPlainLine, toPlainText } from './event-text';
+import { toInclusiveTimes, type ZonedTime } from './event-time';
+import { parseCoordinates, parseVenue } from './event-venue';
+import {
+  inferDateOrder,
+  isAmbiguousDate,
+  parseTimeField,
+  type DateOrder,
+} from './time-field';
+
+const COLUMNS = {
+  requiredColumns: ['title', 'startsAt'],
+  optionalColumns: [
+    'endsAt',
+    'venue',
+    'address',
+    'lat',
+    'lng',
+    'price',
+    'category',
+    'url',
+    'description',
+  ],
+} as const;
+
+const TIME_OF_DAY_PATTERN =
+  /^\d\d?(([:.]\d\d)(:\d\d)?( ?[ap]\.?m\.?)?| ?[ap]\.?m\.?)$/i;
+
+type EventRow = CsvRow<(typeof COLUMNS)[keyof typeof COLUMNS][number]>;
+
+/** Throws if the file has a date such as 05/03/2027, and no other date that shows the order. */
+function getDateOrder(rows: EventRow[]): DateOrder | null {
+  const cells = rows.flatMap(({ lineNumber, values }) =>
+    [values.startsAt, values.endsAt].map(text => ({ lineNumber, text })),
+  );
+  const dateOrder = inferDateOrder(cells.map(cell => cell.text));
+  const ambiguousCell = cells.find(cell => isAmbiguousDate(cell.text));
+  if (ambiguousCell && !dateOrder) {
+    throw new Error(
+      `line ${ambiguousCell.lineNumber}: "${ambiguousCell.text}" is ambiguous, because either number may be the month; write dates as YYYY-MM-DD`,
+    );
+  }
+  return dateOrder;
+}
+
+/** An end without a date is the first such time of day from the start on. */
+function parseEndTimeOfDay(
+  text: string,
+  start: ZonedTime,
+  timezone: string,
+): ZonedTime | null {
+  const end = parseTimeField(
+    'endsAt',
+    `${start.localTime.format('YYYY-MM-DD')} ${text}`,
+    timezone,
+  );
+  const dayCount = end?.localTime.isBefore(start.localTime) ? 1 : 0;
+  return (
+    end && {
+      ...start,
+      isDate: false,
+      localTime: end.localTime.add(dayCount, 'day'),
+    }
+  );
+}
+
+function getRowTimes(
+  { values }: EventRow,
+  timezone: string,
+  dateOrder: DateOrder | null,
+): EventTimes {
+  const start = parseTimeField(
+    'startsAt',
+    values.startsAt,
+    timezone,
+    dateOrder,
+  );
+  if (!start) {
+    throw new Error('no startsAt');
+  }
+  const end = TIME_OF_DAY_PATTERN.test(values.endsAt)
+    ? parseEndTimeOfDay(values.endsAt, start, timezone)
+    : parseTimeField('endsAt', values.endsAt, timezone, dateOrder);
+  return toInclusiveTimes(start, end);
+}
+
+function getRowCoordinates({ values }: EventRow): Coordinates | null {
+  const coordinates = parseCoordinates(values.lat, values.lng);
+  if (!coordinates && /[1-9]/.test(values.lat + values.lng)) {
+    throw new Error('lat and lng are not valid decimal degrees');
+  }
+  return coordinates;
+}
+
+function getRowDetails(row: EventRow): Omit<FeedEvent, keyof EventTimes> {
+  const { title, description, venue, address, category, price, url } =
+    row.values;
+  return {
+    title: toPlainLine(title),
+    description: toPlainText(description),
+    ...parseVenue(`${venue},${address}`),
+    coordinates: getRowCoordinates(row),
+    categoryNames: toPlainLine(category).split(/[,;]/),
+    priceText: parsePriceField(price),
+    url: parseWebUrl(url),
+  };
+}
+
+/** `timezone` applies to times without an offset. */
+export function parseCsvEvents(text: string, timezone: string): EventFeed {
+  const { rows, skippedRecords } = parseCsvTable(text, COLUMNS);
+  const dateOrder = getDateOrder(rows);
+  const feed: EventFeed = { events: [], skippedRecords };
+  for (const row of rows) {
+    addOccurrences(feed, `line ${row.lineNumber}`, () => [
+      { ...getRowDetails(row), ...getRowTimes(row, timezone, dateOrder) },
+    ]);
+  }
+  return feed;
+}

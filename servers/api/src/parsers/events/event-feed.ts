@@ -1,0 +1,59 @@
+import type { EventFeed, FeedEvent } from '../../types/event.types';
+import { getErrorMessage } from '../../utils/error.utils';
+
+const MAX_OCCURRENCE_COUNT = 100_000;
+
+/** Why a well-formed event is not listed. Any other reason is a defect of the feed. */
+export const UNLISTED_REASONS = {
+  cancelled: 'cancelled or postponed',
+  closure: 'a closure notice, not an event',
+  ended: 'already ended',
+  online: 'online only',
+  private: 'marked private',
+  superseded: 'superseded by a later revision with the same UID',
+};
+
+/** Returns the result of `parseRecord`. If it throws, adds a skipped record and returns null. */
+export function parseOrSkip<Result>(
+  feed: EventFeed,
+  label: string,
+  parseRecord: () => Result,
+): Result | null {
+  try {
+    return parseRecord();
+  } catch (error) {
+    feed.skippedRecords.push({ reason: getErrorMessage(error), label });
+    return null;
+  }
+}
+
+function validateEvent(event: FeedEvent): FeedEvent {
+  if (event.title === '') {
+    throw new Error('no title');
+  }
+  if (event.endsAt && !(event.endsAt >= event.startsAt)) {
+    throw new Error('the end precedes the start');
+  }
+  if ((event.endsAt ?? event.startsAt).getUTCFullYear() > 9999) {
+    throw new Error('ends after the year 9999');
+  }
+  const hasDuration = event.endsAt !== null && event.endsAt > event.startsAt;
+  return hasDuration ? event : { ...event, endsAt: null };
+}
+
+/** Adds one record's occurrences to `feed`, or skips the record if they are invalid. */
+export function addOccurrences(
+  feed: EventFeed,
+  label: string,
+  parseOccurrences: () => FeedEvent[],
+): void {
+  const events = parseOrSkip(feed, label, () =>
+    parseOccurrences().map(validateEvent),
+  );
+  events?.forEach(event => feed.events.push(event));
+  if (feed.events.length > MAX_OCCURRENCE_COUNT) {
+    throw new Error(
+      `the feed has more than ${MAX_OCCURRENCE_COUNT} occurrences`,
+    );
+  }
+}

@@ -1,0 +1,155 @@
+import { SECOND_MS } from '@cityvane/shared';
+import { attempt } from 'es-toolkit';
+import ICAL from 'ical.js';
+import type { EventTimes, FeedEvent } from '../../types/event.types';
+import { parseCoordinates, parseVenue } from './event-venue';
+import { parsePriceField } from './event-price';
+import { parseWebUrl, toPlainLine, toPlainText } from './event-text';
+import { getInstant, type ZonedTime } from './event-time';
+import {
+  getRules,
+  getText,
+  getTexts,
+  getTimes,
+  getValues,
+  parseTimeValue,
+  type CalendarZones,
+} from './icalendar-component';
+
+/** Days follow the local calendar, and `exactMs` is elapsed time. */
+export interface Duration {
+  dayCount: number;
+  exactMs: number;
+}
+
+export interface Period {
+  start: ZonedTime;
+  duration: Duration;
+}
+
+/** One VEVENT: a single event, a series, or an override of one of a series' occurrences. */
+export interface CalendarEvent extends Period {
+  details: Omit<FeedEvent, keyof EventTimes>;
+  uid: string;
+  sequence: number;
+  modifiedAtMs: number;
+  isCancelled: boolean;
+  isPrivate: boolean;
+  rules: ICAL.Recur[];
+  addedPeriods: Period[];
+  excludedStarts: ZonedTime[];
+  recurrenceId: ZonedTime | null;
+  /** RANGE=THISANDFUTURE */
+  overridesFuture: boolean;
+}
+
+function parseDuration(text: string): Duration {
+  const [, duration] = attempt(() => ICAL.Duration.fromString(text));
+  if (!duration || duration.isNegative) {
+    throw new Error('DURATION is not a valid duration');
+  }
+  const { weeks, days, hours, minutes, seconds } = duration;
+  return {
+    dayCount: weeks * 7 + days,
+    exactMs: ((hours * 60 + minutes) * 60 + seconds) * SECOND_MS,
+  };
+}
+
+function measureDuration(start: ZonedTime, end: ZonedTime): Duration {
+  if (start.isDate) {
+    // Some feeds give a one-day event a DTEND equal to its DTSTART.
+    const dayCount = Math.ceil(
+      end.localTime.diff(start.localTime, 'day', true),
+    );
+    return { dayCount: dayCount || 1, exactMs: 0 };
+  }
+  const exactMs = getInstant(end).getTime() - getInstant(start).getTime();
+  return { dayCount: 0, exactMs };
+}
+
+function getDuration(
+  component: ICAL.Component,
+  start: ZonedTime,
+  zones: CalendarZones,
+): Duration {
+  const [end] = getTimes(component, 'dtend', zones);
+  const durationText = getText(component, 'duration');
+  return durationText && !end
+    ? parseDuration(durationText)
+    : measureDuration(start, end ?? start);
+}
+
+/** An RDATE value is a date, a date-time, or a pair of a start and an end or a duration. */
+function parseAddedPeriod(
+  property: ICAL.Property,
+  value: unknown,
+  firstPeriod: Period,
+  zones: CalendarZones,
+): Period {
+  const [startText, endText] = [value].flat().map(String);
+  const start = parseTimeValue(property, startText, zones);
+  if (endText) {
+    const duration = endText.startsWith('P')
+      ? parseDuration(endText)
+      : measureDuration(start, parseTimeValue(property, endText, zones));
+    return { start, duration };
+  }
+  if (!start.isDate) {
+    return { ...firstPeriod, start };
+  }
+  const firstTime = firstPeriod.start.localTime;
+  const localTime = start.localTime.add(
+    firstTime.diff(firstTime.startOf('day')),
+  );
+  return { ...firstPeriod, start: { ...firstPeriod.start, localTime } };
+}
+
+function getDetails(component: ICAL.Component): CalendarEvent['details'] {
+  const [lat = '', lng = ''] = getTexts(component, 'geo');
+  return {
+    title: toPlainLine(getText(component, 'summary')),
+    description: toPlainText(getText(component, 'description')),
+    ...parseVenue(getText(component, 'location')),
+    coordinates: parseCoordinates(lat, lng),
+    categoryNames: getTexts(component, 'categories').map(toPlainLine),
+    priceText: parsePriceField(getText(component, 'x-cost')),
+    url: parseWebUrl(getText(component, 'url')),
+  };
+}
+
+export function parseCalendarEvent(
+  component: ICAL.Component,
+  calendarZones: CalendarZones,
+): CalendarEvent {
+  const [start] = getTimes(component, 'dtstart', calendarZones);
+  if (!start) {
+    throw new Error('no DTSTART');
+  }
+  const zones = { ...calendarZones, defaultConverter: start.convertToInstant };
+  const period = { start, duration: getDuration(component, start, zones) };
+  const modifiedAt =
+    getText(component, 'last-modified') || getText(component, 'dtstamp');
+  const range = component
+    .getFirstProperty('recurrence-id')
+    ?.getFirstParameter('range');
+  return {
+    ...period,
+    details: getDetails(component),
+    uid: getText(component, 'uid'),
+    sequence: Number(getText(component, 'sequence')) || 0,
+    modifiedAtMs: Date.parse(modifiedAt) || 0,
+    isCancelled: /^cancell?ed$/i.test(getText(component, 'status')),
+    isPrivate: /^(private|confidential)$/i.test(getText(component, 'class')),
+    rules: getRules(component),
+    addedPeriods: component
+      .getAllProperties('rdate')
+      .flatMap(property =>
+        getValues(property).map(value =>
+          parseAddedPeriod(property, value, period, zones),
+        ),
+      ),
+    excludedStarts: getTimes(component, 'exdate', zones),
+    recurrenceId: getTimes(component, 'recurrence-id', zones)[0] ?? null,
+    overridesFuture: range?.toUpperCase() === 'THISANDFUTURE',
+  };
+}

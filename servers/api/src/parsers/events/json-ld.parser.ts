@@ -1,0 +1,145 @@
+import { attempt, isPlainObject, uniq } from 'es-toolkit';
+import type {
+  EventFeed,
+  EventTimes,
+  EventVenue,
+  FeedEvent,
+} from '../../types/event.types';
+import { getErrorMessage } from '../../utils/error.utils';
+import { addOccurrences, UNLISTED_REASONS } from './event-feed';
+import { parseWebUrl, toPlainLine, toPlainText } from './event-text';
+import { toInclusiveTimes } from './event-time';
+import { parseCoordinates, parseVenue } from './event-venue';
+import {
+  flattenGraph,
+  getLiteral,
+  getLiterals,
+  getNodes,
+  getTerms,
+  type JsonLdNode,
+} from './json-ld-graph';
+import { getOfferPriceText } from './json-ld-price';
+import { parseTimeField } from './time-field';
+
+/** schema.org's Event and its subtypes. */
+const EVENT_TYPE_PATTERN =
+  /Event$|^(Festival|Hackathon|CourseInstance|EventSeries)$/;
+const LIST_KEYS = ['@graph', 'itemListElement'];
+
+function isEvent(node: JsonLdNode): boolean {
+  return getTerms(node['@type']).some(type => EVENT_TYPE_PATTERN.test(type));
+}
+
+function isVirtualLocation(location: unknown): boolean {
+  return (
+    isPlainObject(location) &&
+    getTerms(location['@type']).includes('VirtualLocation')
+  );
+}
+
+function assertListed(event: JsonLdNode): void {
+  const [status = ''] = getTerms(event.eventStatus);
+  if (['EventCancelled', 'EventPostponed'].includes(status)) {
+    throw new Error(UNLISTED_REASONS.cancelled);
+  }
+  const locations = [event.location ?? []].flat();
+  if (
+    status === 'EventMovedOnline' ||
+    getTerms(event.eventAttendanceMode).includes('OnlineEventAttendanceMode') ||
+    (locations.length > 0 && locations.every(isVirtualLocation))
+  ) {
+    throw new Error(UNLISTED_REASONS.online);
+  }
+}
+
+function getAddressParts(address: unknown): string[] {
+  const [node] = getNodes(address);
+  return node
+    ? [getLiteral(node.streetAddress), getLiteral(node.addressLocality)]
+    : [getLiteral(address)];
+}
+
+/** A location is a Place, a PostalAddress or text. */
+function getVenue(event: JsonLdNode): EventVenue {
+  const location = [event.location]
+    .flat()
+    .find(item => !isVirtualLocation(item));
+  if (!isPlainObject(location)) {
+    return { ...parseVenue(getLiteral(location)), coordinates: null };
+  }
+  const parts = [
+    getLiteral(location.name),
+    ...getAddressParts(location.address ?? location),
+  ];
+  const [venueName = '', ...addressParts] = uniq(
+    parts.map(toPlainLine).filter(Boolean),
+  );
+  const geo = getNodes(location.geo)[0] ?? location;
+  return {
+    venueName,
+    address: addressParts.join(', ') || null,
+    coordinates: parseCoordinates(
+      getLiteral(geo.latitude),
+      getLiteral(geo.longitude),
+    ),
+  };
+}
+
+function getEventTimes(event: JsonLdNode, timezone: string): EventTimes {
+  const start = parseTimeField(
+    'startDate',
+    getLiteral(event.startDate),
+    timezone,
+  );
+  const end = parseTimeField('endDate', getLiteral(event.endDate), timezone);
+  if (!start) {
+    throw new Error('no startDate');
+  }
+  return toInclusiveTimes(start, end);
+}
+
+function parseEvent(event: JsonLdNode, timezone: string): FeedEvent {
+  assertListed(event);
+  const urls = [event.url, ...getNodes(event.offers).map(offer => offer.url)];
+  return {
+    title: toPlainLine(getLiteral(event.name)),
+    description: toPlainText(getLiteral(event.description)),
+    ...getEventTimes(event, timezone),
+    ...getVenue(event),
+    categoryNames: [
+      ...getTerms(event['@type']).map(type => type.replace(/Event$/, '')),
+      ...getLiterals(event.keywords).flatMap(keywords =>
+        toPlainLine(keywords).split(','),
+      ),
+    ],
+    priceText: getOfferPriceText(event),
+    url: urls.flatMap(getLiterals).map(parseWebUrl).find(Boolean) ?? null,
+  };
+}
+
+function isEmptyList(document: unknown): boolean {
+  const lists = isPlainObject(document)
+    ? LIST_KEYS.map(key => document[key])
+    : [document];
+  return lists.some(list => Array.isArray(list) && list.length === 0);
+}
+
+/** Reads schema.org events at any depth. `timezone` applies to times without an offset. */
+export function parseJsonLdEvents(text: string, timezone: string): EventFeed {
+  const [error, document] = attempt((): unknown => JSON.parse(text));
+  if (error) {
+    throw new Error(
+      `the feed is truncated or not JSON: ${getErrorMessage(error)}`,
+    );
+  }
+  const events = flattenGraph(document).filter(isEvent);
+  if (events.length === 0 && !isEmptyList(document)) {
+    throw new Error('the JSON has no object whose @type is a schema.org Event');
+  }
+  const feed: EventFeed = { events: [], skippedRecords: [] };
+  for (const [index, event] of events.entries()) {
+    const label = toPlainLine(getLiteral(event.name)) || `event ${index + 1}`;
+    addOccurrences(feed, label, () => [parseEvent(event, timezone)]);
+  }
+  return feed;
+}

@@ -1,0 +1,133 @@
+import * as chrono from 'chrono-node';
+import dayjs from 'dayjs';
+import { toPlainLine } from './event-text';
+import {
+  createIanaConverter,
+  createOffsetConverter,
+  parseIsoTime,
+  type ZonedTime,
+} from './event-time';
+
+export type DateOrder = 'day-first' | 'month-first';
+
+/** A numeric date that ends with its year, such as 5/3/2027 or 05.03.27. */
+const NUMERIC_DATE_PATTERN =
+  /(?<![\d:./-])(\d\d?)([./-]) ?(\d\d?)\2 ?(\d{4}|\d\d)\b/;
+
+const LOCALE_PARSERS = [
+  chrono.en,
+  chrono.de,
+  chrono.fr,
+  chrono.es,
+  chrono.pt,
+  chrono.nl,
+  chrono.ja,
+].map(locale => locale.strict);
+
+/** Returns the order that a date's own spelling shows. A date with dots starts with its day. */
+function getEvidentOrder(text: string): DateOrder | null {
+  const [, first, separator, second] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
+  if (Number(second) > 12) {
+    return 'month-first';
+  }
+  return Number(first) > 12 || separator === '.' ? 'day-first' : null;
+}
+
+/** Returns the order of day and month on which all of a file's dates agree, else null. */
+export function inferDateOrder(texts: string[]): DateOrder | null {
+  const orders = [...new Set(texts.map(getEvidentOrder).filter(Boolean))];
+  return orders.length === 1 ? (orders[0] ?? null) : null;
+}
+
+/** True for a date such as 05/03/2027, which may be in March or in May. */
+export function isAmbiguousDate(text: string): boolean {
+  const match = NUMERIC_DATE_PATTERN.exec(text);
+  return (
+    match !== null &&
+    Number(match[1]) !== Number(match[3]) &&
+    !getEvidentOrder(text)
+  );
+}
+
+function rewriteNumericDate(text: string, fileOrder: DateOrder | null): string {
+  const isDayFirst = (getEvidentOrder(text) ?? fileOrder) === 'day-first';
+  return text.replace(
+    NUMERIC_DATE_PATTERN,
+    (_, first: string, _separator, second: string, year: string) => {
+      const [month, day] = isDayFirst ? [second, first] : [first, second];
+      return `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+    },
+  );
+}
+
+/** Rejects ranges, dates without a year, and text of which chrono understood only a part. */
+function isCompleteResult(
+  { text, start, end }: chrono.ParsedResult,
+  input: string,
+): boolean {
+  const hasDate = (['year', 'month', 'day'] as const).every(field =>
+    start.isCertain(field),
+  );
+  return hasDate && !end && /^[\s,.]*(uhr|h)?$/i.test(input.replace(text, ''));
+}
+
+function toZonedTime(
+  fields: chrono.ParsedComponents,
+  timezone: string,
+): ZonedTime {
+  const getField = (name: chrono.Component): number =>
+    fields.isCertain(name) ? (fields.get(name) ?? 0) : 0;
+  return {
+    localTime: dayjs.utc(
+      Date.UTC(
+        getField('year'),
+        getField('month') - 1,
+        getField('day'),
+        getField('hour'),
+        getField('minute'),
+        getField('second'),
+      ),
+    ),
+    isDate: !fields.isCertain('hour'),
+    convertToInstant: fields.isCertain('timezoneOffset')
+      ? createOffsetConverter(getField('timezoneOffset'))
+      : createIanaConverter(timezone),
+  };
+}
+
+function parseSpelledTime(text: string, timezone: string): ZonedTime | null {
+  for (const parser of LOCALE_PARSERS) {
+    const [result] = parser.parse(text);
+    if (result && isCompleteResult(result, text)) {
+      return toZonedTime(result.start, timezone);
+    }
+  }
+  return null;
+}
+
+/** Reads ISO 8601, or a date as people spell it. Returns null for an empty field. */
+export function parseTimeField(
+  fieldName: string,
+  fieldText: string,
+  timezone: string,
+  fileOrder: DateOrder | null = null,
+): ZonedTime | null {
+  if (fieldText === '') {
+    return null;
+  }
+  if (!fileOrder && isAmbiguousDate(fieldText)) {
+    throw new Error(
+      `${fieldName} has an ambiguous day and month; write it as YYYY-MM-DD`,
+    );
+  }
+  const text = rewriteNumericDate(toPlainLine(fieldText), fileOrder);
+  const time =
+    parseIsoTime(text, createIanaConverter(timezone)) ??
+    parseSpelledTime(text, timezone);
+  if (!time) {
+    throw new Error(
+      `${fieldName} is not a valid date; write it as YYYY-MM-DD or YYYY-MM-DD HH:mm`,
+    );
+  }
+  return time;
+}
