@@ -1,0 +1,48 @@
+import { EVENT_CATEGORY_IDS, type EventCategoryId } from '@cityvane/shared';
+import type { FeedEvent } from '../../types/event.types';
+import { normalizeName } from '../../utils/text.utils';
+import { CATEGORY_KEYWORDS } from './event-category.constants';
+import { getVenueKey } from './venue-name';
+
+function toAlternatives(keywords: string): string {
+  return keywords.split(',').map(normalizeName).join('|');
+}
+
+function createKeywordPattern(words: string, substrings: string): RegExp {
+  return new RegExp(
+    `(^| )(${toAlternatives(words)})s?( |$)|${toAlternatives(substrings)}`,
+  );
+}
+
+const CATEGORY_PATTERNS = CATEGORY_KEYWORDS.map(
+  ({ categoryId, words, substrings, labels }) => ({
+    categoryId,
+    titlePattern: createKeywordPattern(words, substrings),
+    labelPattern: createKeywordPattern(`${words}, ${labels}`, substrings),
+  }),
+);
+
+/** The feed's categories decide first, then the title, then `sourceCategoryId`. */
+export function categorizeEvent(
+  event: Pick<FeedEvent, 'title' | 'categoryNames' | 'venueName'>,
+  sourceCategoryId: EventCategoryId = 'other',
+): EventCategoryId {
+  const labels = event.categoryNames.map(normalizeName).filter(Boolean);
+  const statedId = EVENT_CATEGORY_IDS.find(id => id === labels.join());
+  if (statedId) {
+    return statedId;
+  }
+  // A lecture at the "Music Hall" is not music, so the venue's name is no evidence.
+  const venueKey = getVenueKey(event.venueName);
+  const topicLabels = labels.filter(label => getVenueKey(label) !== venueKey);
+  const title = ` ${normalizeName(event.title)} `.replace(` ${venueKey} `, ' ');
+
+  const labelMatches = CATEGORY_PATTERNS.filter(({ labelPattern }) =>
+    topicLabels.some(label => labelPattern.test(label)),
+  );
+  const candidates = labelMatches.length > 0 ? labelMatches : CATEGORY_PATTERNS;
+  const match =
+    candidates.find(({ titlePattern }) => titlePattern.test(title)) ??
+    labelMatches[0];
+  return match?.categoryId ?? sourceCategoryId;
+}

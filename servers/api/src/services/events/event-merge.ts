@@ -1,0 +1,106 @@
+import { createHash } from 'node:crypto';
+import { getDistanceM } from '@cityvane/shared';
+import { groupBy } from 'es-toolkit';
+import type { PublishedEvent } from '../../types/event.types';
+import { normalizeName } from '../../utils/text.utils';
+import type { LocatedEvent } from './event-location';
+import { findStreetAddresses } from './street-address';
+import { SITE_RADIUS_M } from './venue-index';
+import { getVenueKey } from './venue-name';
+
+const EVENT_ID_LENGTH = 20;
+
+/** Two feeds can give one large venue, such as a park, points this far apart. */
+const NAMED_VENUE_RADIUS_M = 500;
+
+function getStreet(event: LocatedEvent): string | undefined {
+  const [address] = findStreetAddresses(event.address ?? '');
+  return address && `${address.streetKey} ${address.houseNumber}`;
+}
+
+/** Equal names at different addresses are a chain's branches. */
+function isSameVenue(first: LocatedEvent, second: LocatedEvent): boolean {
+  const hasSameName =
+    getVenueKey(first.venueName) === getVenueKey(second.venueName);
+  if (first.isLocationExact && second.isLocationExact) {
+    return (
+      getDistanceM(first, second) <=
+      (hasSameName ? NAMED_VENUE_RADIUS_M : SITE_RADIUS_M)
+    );
+  }
+  const streets = new Set([first, second].map(getStreet).filter(Boolean));
+  return hasSameName && streets.size < 2;
+}
+
+/** Keeps `event`, and takes from `duplicate` what it lacks. */
+function fillMissingFields(
+  event: LocatedEvent,
+  duplicate: LocatedEvent,
+): LocatedEvent {
+  const { lat, lng, isLocationExact } = event.isLocationExact
+    ? event
+    : duplicate;
+  const { sourceName, sourceUrl } =
+    event.sourceUrl || !duplicate.sourceUrl ? event : duplicate;
+  return {
+    ...event,
+    lat,
+    lng,
+    isLocationExact,
+    sourceName,
+    sourceUrl,
+    categoryId:
+      event.categoryId === 'other' ? duplicate.categoryId : event.categoryId,
+    description: event.description ?? duplicate.description,
+    address: event.address ?? duplicate.address,
+    endsAt: event.endsAt ?? duplicate.endsAt,
+    priceText: event.priceText ?? duplicate.priceText,
+  };
+}
+
+function mergeByVenue(events: LocatedEvent[]): LocatedEvent[] {
+  const mergedEvents: LocatedEvent[] = [];
+  for (const event of events) {
+    const original = mergedEvents.find(other => isSameVenue(other, event));
+    if (original) {
+      Object.assign(original, fillMissingFields(original, event));
+    } else {
+      mergedEvents.push({ ...event });
+    }
+  }
+  return mergedEvents;
+}
+
+function createEventId(parts: (string | number)[]): string {
+  return createHash('sha256')
+    .update(parts.join('\n'))
+    .digest('hex')
+    .slice(0, EVENT_ID_LENGTH);
+}
+
+/**
+ * Merges records with the same title, start and venue. Those three also make the id, because
+ * some feeds generate new UIDs for every export.
+ */
+export function mergeEvents(
+  cityKey: string,
+  events: LocatedEvent[],
+): PublishedEvent[] {
+  const groups = groupBy(
+    events,
+    event => `${event.startsAt.getTime()} ${normalizeName(event.title)}`,
+  );
+  return Object.entries(groups).flatMap(([groupKey, group]) => {
+    const eventsByVenueKey = groupBy(
+      mergeByVenue(group),
+      event => `${groupKey}\n${getVenueKey(event.venueName)}`,
+    );
+    return Object.entries(eventsByVenueKey).flatMap(
+      ([eventKey, branchEvents]) =>
+        branchEvents.map((event, branchIndex) => ({
+          ...event,
+          id: createEventId([cityKey, eventKey, branchIndex]),
+        })),
+    );
+  });
+}

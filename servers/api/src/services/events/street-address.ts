@@ -1,0 +1,70 @@
+import { normalizeName } from '../../utils/text.utils';
+
+export interface StreetAddress {
+  streetKey: string;
+  houseNumber: number;
+}
+
+const ABBREVIATION_BY_WORD = new Map(
+  Object.entries({
+    street: 'st',
+    saint: 'st',
+    avenue: 'ave',
+    av: 'ave',
+    road: 'rd',
+    boulevard: 'blvd',
+    bd: 'blvd',
+    drive: 'dr',
+    place: 'pl',
+    square: 'sq',
+    lane: 'ln',
+    court: 'ct',
+    crescent: 'cres',
+    parkway: 'pkwy',
+    highway: 'hwy',
+    mount: 'mt',
+    north: 'n',
+    east: 'e',
+    south: 's',
+    west: 'w',
+    northeast: 'ne',
+    northwest: 'nw',
+    southeast: 'se',
+    southwest: 'sw',
+  }),
+);
+
+const UNIT_SUFFIX_PATTERN =
+  / (#|\(|(unit|suite|basement|\w+ (floor|level))\b).*$/i;
+
+/** "12", "12a", "12 A", "12-14" or "12/3". */
+const HOUSE_NUMBER = String.raw`(?<houseNumber>[1-9]\d*)(?:[a-z]| [a-d])?(?: ?[-–/] ?\d+)*`;
+const ADDRESS_PATTERNS = [
+  new RegExp(`^${HOUSE_NUMBER} (?<street>.+)$`, 'i'),
+  new RegExp(`^(?<street>.+?) ${HOUSE_NUMBER}$`, 'i'),
+];
+
+/** Makes "Queen Street West" and "Queen St. W" equal, and "Hauptstraße" and "Hauptstr.". */
+export function getStreetKey(street: string): string {
+  return normalizeName(street)
+    .split(' ')
+    .map(word => ABBREVIATION_BY_WORD.get(word) ?? word)
+    .join('')
+    .replace('strasse', 'str');
+}
+
+/** Returns each comma-separated part of `location` that has the form of a street address. */
+export function findStreetAddresses(location: string): StreetAddress[] {
+  // Italian and Spanish addresses have a comma before the number.
+  const parts = location.replace(/, (\d+[a-z]?)(?=,|$)/i, ' $1').split(',');
+  return parts.flatMap(part => {
+    const text = part.trim().replace(UNIT_SUFFIX_PATTERN, '');
+    const { street, houseNumber } =
+      ADDRESS_PATTERNS.map(pattern => pattern.exec(text)?.groups).find(
+        Boolean,
+      ) ?? {};
+    return street
+      ? [{ streetKey: getStreetKey(street), houseNumber: Number(houseNumber) }]
+      : [];
+  });
+}
