@@ -1,14 +1,35 @@
 import pg, { type Pool, type PoolClient } from 'pg';
+import { isConnectionError } from './connection-error';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
+
+/**
+ * PostgreSQL cannot estimate how many places a box contains. With the default random_page_cost,
+ * which models a spinning disk, it reads and sorts all of them instead of scanning the index in
+ * order. JIT compilation takes longer than any of our queries.
+ */
+const SESSION_SETTINGS = 'SET random_page_cost = 1; SET jit = off';
 
 /** Repositories accept the pool or the caller's transaction. */
 export type Queryable = Pool | PoolClient;
 
-export function createDatabase(databaseUrl: string): Pool {
+export interface DatabaseOptions {
+  /** Fails a query that gets no answer in this time. Imports and migrations need no limit. */
+  queryTimeoutMs?: number;
+}
+
+export function createDatabase(
+  databaseUrl: string,
+  { queryTimeoutMs }: DatabaseOptions = {},
+): Pool {
   const database = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   // A dropped connection also rejects its query, and the pool replaces it. Without these
   // listeners, its 'error' event would terminate the process.
@@ -17,23 +38,43 @@ export function createDatabase(databaseUrl: string): Pool {
   return database;
 }
 
+async function tryRollback(client: PoolClient): Promise<boolean> {
+  try {
+    await client.query('ROLLBACK');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export async function runInTransaction<Result>(
   database: Pool,
   operation: (transaction: PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.connect();
+  let isReusable = true;
   try {
     await client.query('BEGIN');
     const result = await operation(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    // ROLLBACK fails only on a dropped connection, where `error` is the better report.
-    await client.query('ROLLBACK').catch(() => {});
+    isReusable = !isConnectionError(error) && (await tryRollback(client));
     throw error;
   } finally {
-    client.release();
+    // The pool closes an unusable connection, which rolls its transaction back.
+    client.release(!isReusable);
   }
+}
+
+/** Waits for the advisory lock `lockName`, and holds it until the transaction ends. */
+export async function acquireTransactionLock(
+  transaction: PoolClient,
+  lockName: string,
+): Promise<void> {
+  await transaction.query('SELECT pg_advisory_xact_lock(hashtext($1))', [
+    lockName,
+  ]);
 }
 
 export async function pingDatabase(database: Queryable): Promise<void> {

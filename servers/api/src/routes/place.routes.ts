@@ -1,3 +1,79 @@
+import {
+  DataResponse,
+  IdParamsSchema,
+  OpeningSummarySchema,
+  PageResponse,
+  PlaceDetailSchema,
+  PlaceFilterSchema,
+  PlaceLookupQuerySchema,
+  PlaceSchema,
+  PlacesQuerySchema,
+} from '@cityvane/shared';
+import { Type } from '@sinclair/typebox';
+import {
+  getOpeningSummary,
+  getPlacesPage,
+  listPlacesOpenAfterEvent,
+} from '../services/nearby-place.service';
+import { getPlaceDetail } from '../services/place-lookup.service';
 import type { RoutePlugin } from '../types/route.types';
 
-export const placeRoutes: RoutePlugin = async () => {};
+export const placeRoutes: RoutePlugin = async (app, dependencies) => {
+  app.get(
+    '/places',
+    {
+      schema: {
+        summary: 'Lists the places around a point',
+        querystring: PlacesQuerySchema,
+        response: { 200: PageResponse(PlaceSchema) },
+      },
+    },
+    async ({ user, query }) => getPlacesPage(dependencies, user, query),
+  );
+
+  app.get(
+    '/places/:id',
+    {
+      schema: {
+        summary:
+          'Premium. Returns a place with its photos, hours and contact details',
+        params: IdParamsSchema,
+        querystring: PlaceLookupQuerySchema,
+        response: { 200: DataResponse(PlaceDetailSchema) },
+      },
+    },
+    async ({ user, params, query }) => ({
+      data: await getPlaceDetail(dependencies, user, params.id, query),
+    }),
+  );
+
+  app.get(
+    '/opening-summary',
+    {
+      schema: {
+        summary:
+          'Returns the place that opens next and the count of places with unknown hours',
+        querystring: PlaceFilterSchema,
+        response: { 200: DataResponse(OpeningSummarySchema) },
+      },
+    },
+    async ({ user, query }) => ({
+      data: await getOpeningSummary(dependencies, user, query),
+    }),
+  );
+
+  app.get(
+    '/events/:id/places-open-after',
+    {
+      schema: {
+        summary:
+          'Premium. Lists nearby restaurants and bars that stay open after an event',
+        params: IdParamsSchema,
+        response: { 200: DataResponse(Type.Array(PlaceSchema)) },
+      },
+    },
+    async ({ user, params }) => ({
+      data: await listPlacesOpenAfterEvent(dependencies, user, params.id),
+    }),
+  );
+};

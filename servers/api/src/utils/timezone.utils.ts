@@ -60,3 +60,34 @@ export function fromLocalTime(
   );
   return new Date(localMs - (matchingOffset ?? offsetBefore) * MINUTE_MS);
 }
+
+export interface OffsetChange {
+  startsAtMs: number;
+  utcOffsetMinutes: number;
+}
+
+/** Returns the offset change in (`fromMs`, `toMs`]. The range must be too short for two: under a month. */
+export function findOffsetChange(
+  fromMs: number,
+  toMs: number,
+  timezone: string,
+): OffsetChange | null {
+  const utcOffsetMinutes = getUtcOffsetMinutes(toMs, timezone);
+  if (getUtcOffsetMinutes(fromMs, timezone) === utcOffsetMinutes) {
+    return null;
+  }
+  let minuteBefore = Math.floor(fromMs / MINUTE_MS);
+  let minuteAfter = Math.floor(toMs / MINUTE_MS);
+  while (minuteAfter - minuteBefore > 1) {
+    const middleMinute = Math.floor((minuteBefore + minuteAfter) / 2);
+    if (
+      getUtcOffsetMinutes(middleMinute * MINUTE_MS, timezone) ===
+      utcOffsetMinutes
+    ) {
+      minuteAfter = middleMinute;
+    } else {
+      minuteBefore = middleMinute;
+    }
+  }
+  return { startsAtMs: minuteAfter * MINUTE_MS, utcOffsetMinutes };
+}

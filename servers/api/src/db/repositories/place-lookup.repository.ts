@@ -1,0 +1,54 @@
+import type { PlaceRow } from '../../types/place-query.types';
+import type { Queryable } from '../database';
+import { PLACE_COLUMNS } from '../place-columns.sql';
+
+interface PlaceDetailRow extends PlaceRow {
+  website: string | null;
+  phone: string | null;
+  photos: { id: string; credit: string | null; sourceUrl: string | null }[];
+  isSaved: boolean;
+  userRating: number | null;
+}
+
+/** Returns the listed places among `placeIds`, in no particular order. */
+export async function listPlacesByIds(
+  database: Queryable,
+  placeIds: string[],
+  referenceTime: Date,
+  includesHours: boolean,
+): Promise<PlaceRow[]> {
+  const { rows } = await database.query<PlaceRow>({
+    name: 'list-places-by-ids',
+    text: `WITH request AS MATERIALIZED (
+             SELECT $1::text[] AS place_ids, $2::timestamptz AS reference_time,
+               $3::boolean AS includes_hours
+           )
+           SELECT ${PLACE_COLUMNS}
+           FROM request
+           JOIN places ON places.id = ANY (place_ids)
+           LEFT JOIN schedules ON schedules.id = schedule_id`,
+    values: [placeIds, referenceTime, includesHours],
+  });
+  return rows;
+}
+
+export async function findPlaceDetail(
+  database: Queryable,
+  placeId: string,
+  userId: string,
+  referenceTime: Date,
+): Promise<PlaceDetailRow | null> {
+  const { rows } = await database.query<PlaceDetailRow>({
+    name: 'find-place-detail',
+    text: `WITH request AS (SELECT $3::timestamptz AS reference_time, true AS includes_hours)
+           SELECT ${PLACE_COLUMNS}, website, phone,
+             ARRAY(SELECT json_build_object('id', photo_id, 'credit', credit, 'sourceUrl', source_url)
+                   FROM place_photos WHERE place_id = $1 ORDER BY source_id, sort_index) AS photos,
+             EXISTS (SELECT FROM saved_places WHERE user_id = $2 AND place_id = $1) AS "isSaved",
+             (SELECT rating FROM place_ratings WHERE user_id = $2 AND place_id = $1) AS "userRating"
+           FROM request CROSS JOIN places LEFT JOIN schedules ON schedules.id = schedule_id
+           WHERE places.id = $1`,
+    values: [placeId, userId, referenceTime],
+  });
+  return rows[0] ?? null;
+}

@@ -1,0 +1,51 @@
+import type {
+  Coordinates,
+  Diet,
+  PlaceCategoryId,
+  PlaceSort,
+  WheelchairAccess,
+} from '@cityvane/shared';
+
+export interface PlaceCriteria {
+  origin: Coordinates;
+  radiusM: number;
+  /** A place must have one of these. Empty accepts every category. */
+  categoryIds: PlaceCategoryId[];
+  requiresWheelchairAccess: boolean;
+  diet: Diet | null;
+  referenceTime: Date;
+  /** When set, a place must be open from `referenceTime` until this instant, exclusive. */
+  openUntil: Date | null;
+}
+
+/** `ratingRank` is 0 throughout the distance sort. `chordM` is the straight-line distance. */
+export type PlaceSortKey = [ratingRank: number, chordM: number, id: string];
+
+export interface PlacePaging {
+  sort: PlaceSort;
+  /** The key of the previous page's last row. */
+  afterKey: PlaceSortKey | null;
+  rowLimit: number;
+}
+
+export interface PlaceRow extends Coordinates {
+  id: string;
+  name: string;
+  englishName: string | null;
+  categoryIds: [PlaceCategoryId, ...PlaceCategoryId[]];
+  isIndoor: boolean;
+  timezone: string;
+  address: string;
+  wheelchair: WheelchairAccess | null;
+  diet: Diet | null;
+  rating: number | null;
+  price: number | null;
+  photoIds: string[];
+  /** The state at the reference time; null is unknown. */
+  isOpen: boolean | null;
+  /** The next closing or opening, if all the time up to and including it is known. */
+  nextChangeAt: Date | null;
+  /** Multirange literals around the reference week. Null without a schedule, or if not requested. */
+  openIntervals: string | null;
+  knownIntervals: string | null;
+}
