@@ -31,3 +31,38 @@ export interface ArticleSourceEntry extends SourceEntry {
 export interface NewsSourceEntry extends SourceEntry {
   name: string;
 }
+
+/** The entry type of each list in a city file. */
+export interface SourceEntries {
+  places: SourceEntry;
+  placeDetails: SourceEntry;
+  events: EventSourceEntry;
+  articles: ArticleSourceEntry;
+  news: NewsSourceEntry;
+  weather: SourceEntry;
+}
+
+/** In import order: place details and events refer to places. */
+export const SOURCE_KINDS = [
+  'places',
+  'placeDetails',
+  'events',
+  'articles',
+  'news',
+  'weather',
+] as const;
+
+export type SourceKind = (typeof SOURCE_KINDS)[number];
+
+export interface SourceDefinition<Kind extends SourceKind = SourceKind> {
+  kind: Kind;
+  /** An absolute path or a URL. A URL may hold credentials, so print `getSourceLabel` instead. */
+  location: string;
+  entry: SourceEntries[Kind];
+}
+
+export interface CityFile {
+  city: City;
+  aliases: string[];
+  sources: SourceDefinition[];
+}

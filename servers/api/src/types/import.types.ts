@@ -13,6 +13,8 @@ export interface ImportContext<Entry extends SourceEntry> {
   filePath: string;
   /** Decodes the file with the entry's or the source's declared encoding, else as UTF-8. */
   readText(): Promise<string>;
+  /** Decodes as `readText` does, for a format whose bytes need work first. */
+  decodeText(bytes: Uint8Array): string;
   now: Date;
   isForced: boolean;
 }
@@ -27,9 +29,18 @@ export interface SkippedRecord {
 export interface ImportResult {
   importedCount: number;
   skippedRecords: SkippedRecord[];
+  /** The `getFileVersion` of each local file that the source refers to, by path. */
+  fileVersions?: Record<string, string>;
+  /** True if a download failed, so that the next run imports even an unchanged source. */
+  isIncomplete?: boolean;
 }
 
 /** Replaces one source's rows. Throws an Error that states the cause if the source is unusable. */
 export type SourceImporter<Entry extends SourceEntry = SourceEntry> = (
   context: ImportContext<Entry>,
 ) => Promise<ImportResult>;
+
+export type CityTransaction = Pick<
+  ImportContext<SourceEntry>,
+  'transaction' | 'city' | 'now'
+>;

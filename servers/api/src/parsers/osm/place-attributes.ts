@@ -1,0 +1,66 @@
+import { isWebUrl, type Diet, type WheelchairAccess } from '@cityvane/shared';
+import type { NamedPoint, OsmTags } from '../../types/place-import.types';
+import { matchesTags, splitTagValues } from './osm-tags';
+
+const NON_LATIN_LETTER_PATTERN = /[^\P{L}\p{Script=Latin}\p{Script=Common}]/u;
+const BARE_DOMAIN_PATTERN = /^([\p{L}\d-]+\.)+\p{L}{2,}(\/\S*)?$/u;
+const PHONE_EXTENSION_PATTERN = / ?(x|ext\.?) ?\d+$/i;
+const PHONE_PATTERN = /^\(?\+?([ ().\-–/]*\d){5,15}$/;
+
+/** Returns null for an unnamed object. */
+export function parseNames(
+  tags: OsmTags,
+): Pick<NamedPoint, 'name' | 'englishName'> | null {
+  const [englishName] = splitTagValues(tags['name:en']);
+  const [name = englishName] = splitTagValues(tags.name);
+  if (!name) {
+    return null;
+  }
+  const needsEnglishName =
+    name !== englishName && NON_LATIN_LETTER_PATTERN.test(name);
+  return { name, englishName: needsEnglishName ? (englishName ?? null) : null };
+}
+
+export function parseWebsite(tags: OsmTags): string | null {
+  const website = [tags.website, tags['contact:website'], tags.url]
+    .flatMap(splitTagValues)
+    .map(value =>
+      BARE_DOMAIN_PATTERN.test(value) ? `https://${value}` : value,
+    )
+    .find(isWebUrl);
+  return website ?? null;
+}
+
+/** Returns the first number that a phone can dial. */
+export function parsePhone(tags: OsmTags): string | null {
+  const phone = [tags.phone, tags['contact:phone'], tags['contact:mobile']]
+    .flatMap(value => splitTagValues(value?.replaceAll(',', ';')))
+    .map(value => value.replace(PHONE_EXTENSION_PATTERN, ''))
+    .find(value => PHONE_PATTERN.test(value));
+  return phone ?? null;
+}
+
+export function parseWheelchair(tags: OsmTags): WheelchairAccess | null {
+  const value = tags.wheelchair?.toLowerCase();
+  if (value === 'designated') {
+    return 'yes';
+  }
+  return value === 'yes' || value === 'limited' || value === 'no'
+    ? value
+    : null;
+}
+
+/** Returns the stricter diet that the place caters for. */
+export function parseDiet(tags: OsmTags): Diet | null {
+  if (
+    matchesTags(tags, { 'diet:vegan': ['yes', 'only'], cuisine: ['vegan'] })
+  ) {
+    return 'vegan';
+  }
+  return matchesTags(tags, {
+    'diet:vegetarian': ['yes', 'only'],
+    cuisine: ['vegetarian'],
+  })
+    ? 'vegetarian'
+    : null;
+}

@@ -1,0 +1,177 @@
+import { PLACE_CATEGORIES, type PlaceCategoryId } from '@cityvane/shared';
+import { uniq } from 'es-toolkit';
+import type { OsmTags } from '../../types/place-import.types';
+import { matchesTags, type TagFilter } from './osm-tags';
+
+interface CategoryRule {
+  categoryId: PlaceCategoryId;
+  tags: TagFilter;
+  /** Overrides the category's `indoor`. */
+  isIndoor?: boolean;
+}
+
+/** The first matching rule gives the main category, so the generic "attraction" comes last. */
+const CATEGORY_RULES: CategoryRule[] = [
+  {
+    categoryId: 'restaurant',
+    tags: { amenity: ['restaurant', 'fast_food', 'food_court'] },
+  },
+  {
+    categoryId: 'cafe',
+    tags: { amenity: ['cafe', 'ice_cream'], shop: ['ice_cream'] },
+  },
+  { categoryId: 'bakery', tags: { shop: ['bakery', 'pastry'] } },
+  { categoryId: 'bar', tags: { amenity: ['bar', 'pub', 'nightclub'] } },
+  { categoryId: 'bar', tags: { amenity: ['biergarten'] }, isIndoor: false },
+  {
+    categoryId: 'park',
+    tags: { leisure: ['park', 'garden', 'nature_reserve'] },
+  },
+  { categoryId: 'museum', tags: { tourism: ['museum', 'gallery'] } },
+  {
+    categoryId: 'entertainment',
+    tags: {
+      amenity: ['cinema', 'theatre', 'arts_centre'],
+      leisure: ['bowling_alley'],
+    },
+  },
+  {
+    categoryId: 'shopping',
+    tags: {
+      shop: ['mall', 'department_store', 'books'],
+      amenity: ['marketplace'],
+    },
+  },
+  { categoryId: 'library', tags: { amenity: ['library'] } },
+  { categoryId: 'playground', tags: { leisure: ['playground'] } },
+  {
+    categoryId: 'grocery',
+    tags: { shop: ['supermarket', 'convenience', 'greengrocer'] },
+  },
+  {
+    categoryId: 'pharmacy',
+    tags: { amenity: ['pharmacy'], healthcare: ['pharmacy'] },
+  },
+  { categoryId: 'attraction', tags: { tourism: ['aquarium'] }, isIndoor: true },
+  {
+    categoryId: 'attraction',
+    tags: { tourism: ['attraction', 'viewpoint', 'zoo', 'theme_park'] },
+  },
+];
+
+const FOOD_CATEGORY_IDS: PlaceCategoryId[] = [
+  'restaurant',
+  'cafe',
+  'bakery',
+  'bar',
+];
+
+const BREAKFAST_TAGS: TagFilter = {
+  cuisine: ['breakfast', 'brunch', 'bagel', 'pancake'],
+  breakfast: ['yes', 'buffet'],
+};
+
+const OUTDOOR_TAGS: TagFilter = {
+  indoor: ['no'],
+  location: ['outdoor'],
+  open_air: ['yes'],
+  museum: ['open_air'],
+  'theatre:type': ['open_air', 'amphi'],
+  place: ['square'],
+  highway: ['pedestrian'],
+};
+
+const INDOOR_TAGS: TagFilter = {
+  indoor: ['yes', 'room'],
+  location: ['indoor'],
+  building: [
+    'cathedral',
+    'church',
+    'chapel',
+    'mosque',
+    'synagogue',
+    'greenhouse',
+  ],
+};
+
+const NEIGHBOURHOOD_TAGS: TagFilter = {
+  place: ['neighbourhood', 'quarter', 'suburb', 'borough', 'village', 'town'],
+};
+
+/** A prefixed key such as `disused:amenity` needs no rule, because it matches no category. */
+const EXCLUSION_RULES: { reason: string; tags: TagFilter }[] = [
+  {
+    reason: 'disused',
+    tags: {
+      disused: ['yes'],
+      abandoned: ['yes'],
+      demolished: ['yes'],
+      closed: ['yes'],
+      shop: ['vacant'],
+    },
+  },
+  {
+    reason: 'private',
+    tags: {
+      access: ['private', 'no', 'employees'],
+      'garden:type': ['private', 'residential'],
+    },
+  },
+  {
+    reason: 'under construction',
+    tags: {
+      construction: ['yes'],
+      proposed: ['yes'],
+      building: ['construction'],
+      landuse: ['construction'],
+    },
+  },
+];
+
+/** Mappers often mark a closure in the name and leave the tags. */
+const CLOSED_NAME_PATTERN =
+  /[(（](permanently |dauerhaft )?(closed|geschlossen|fermé|cerrado|chiuso|閉店)[)）]/i;
+
+function findCategoryRules(tags: OsmTags): CategoryRule[] {
+  return CATEGORY_RULES.filter(rule => matchesTags(tags, rule.tags));
+}
+
+export function isNeighbourhood(tags: OsmTags): boolean {
+  return matchesTags(tags, NEIGHBOURHOOD_TAGS);
+}
+
+export function isPlaceOrNeighbourhood(tags: OsmTags): boolean {
+  return findCategoryRules(tags).length > 0 || isNeighbourhood(tags);
+}
+
+/** Returns null if the tags match no category. */
+export function classifyPlace(
+  tags: OsmTags,
+): { categoryIds: PlaceCategoryId[]; isIndoor: boolean } | null {
+  const rules = findCategoryRules(tags);
+  const [mainRule] = rules;
+  if (!mainRule) {
+    return null;
+  }
+  const categoryIds = uniq(rules.map(rule => rule.categoryId));
+  const servesFood = categoryIds.some(id => FOOD_CATEGORY_IDS.includes(id));
+  if (servesFood && matchesTags(tags, BREAKFAST_TAGS)) {
+    categoryIds.push('breakfast');
+  }
+  const isIndoorByDefault =
+    mainRule.isIndoor ?? PLACE_CATEGORIES[mainRule.categoryId].indoor;
+  const isIndoor = isIndoorByDefault
+    ? !matchesTags(tags, OUTDOOR_TAGS)
+    : matchesTags(tags, INDOOR_TAGS);
+  return { categoryIds, isIndoor };
+}
+
+/** Returns why the public cannot visit the place, or null if it can. */
+export function findExclusionReason(tags: OsmTags): string | null {
+  if (CLOSED_NAME_PATTERN.test(tags.name ?? '')) {
+    return 'disused';
+  }
+  return (
+    EXCLUSION_RULES.find(rule => matchesTags(tags, rule.tags))?.reason ?? null
+  );
+}

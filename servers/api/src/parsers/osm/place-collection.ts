@@ -1,0 +1,131 @@
+import { getDistanceM } from '@cityvane/shared';
+import type { City } from '../../types/city.types';
+import type {
+  NamedPoint,
+  OsmFeature,
+  OsmTags,
+  PlaceCollection,
+  PlaceRecord,
+} from '../../types/place-import.types';
+import { parseAddress } from './place-address';
+import {
+  parseDiet,
+  parseNames,
+  parsePhone,
+  parseWebsite,
+  parseWheelchair,
+} from './place-attributes';
+import {
+  classifyPlace,
+  findExclusionReason,
+  isNeighbourhood,
+} from './place-classification';
+
+/** Leaves room for a suffix within the 200 characters that the API accepts. */
+const MAX_ID_LENGTH = 150;
+/** OpenStreetMap's limit for a tag value. */
+const MAX_NAME_LENGTH = 255;
+
+interface Rejection {
+  reason: string;
+}
+
+function toNamedPoint(
+  { id, tags, point }: OsmFeature,
+  city: City,
+): NamedPoint | Rejection {
+  const names = parseNames(tags);
+  if (!names) {
+    return { reason: 'no name' };
+  }
+  if (
+    Math.max(names.name.length, names.englishName?.length ?? 0) >
+    MAX_NAME_LENGTH
+  ) {
+    return { reason: `name longer than ${MAX_NAME_LENGTH} characters` };
+  }
+  if (id === '' || id.length > MAX_ID_LENGTH) {
+    return { reason: `id missing or longer than ${MAX_ID_LENGTH} characters` };
+  }
+  if (!point) {
+    return { reason: 'no valid coordinates' };
+  }
+  if (getDistanceM(city, point) > city.radiusKm * 1000) {
+    return { reason: 'outside radiusKm' };
+  }
+  return { id, ...names, ...point };
+}
+
+function toPlaceRecord(
+  namedPoint: NamedPoint,
+  tags: OsmTags,
+  city: City,
+): PlaceRecord | Rejection {
+  const classification = classifyPlace(tags);
+  if (!classification) {
+    return { reason: 'no supported category' };
+  }
+  const exclusionReason = findExclusionReason(tags);
+  if (exclusionReason) {
+    return { reason: exclusionReason };
+  }
+  return {
+    website: parseWebsite(tags),
+    phone: parsePhone(tags),
+    wheelchair: parseWheelchair(tags),
+    diet: parseDiet(tags),
+    openingHours: tags.opening_hours ?? null,
+    ...namedPoint,
+    ...classification,
+    ...parseAddress(tags, city.countryCode),
+  };
+}
+
+function addFeature(
+  collection: PlaceCollection,
+  feature: OsmFeature,
+  city: City,
+): Rejection | null {
+  const namedPoint = toNamedPoint(feature, city);
+  if ('reason' in namedPoint) {
+    return namedPoint;
+  }
+  const place = toPlaceRecord(namedPoint, feature.tags, city);
+  if (!('reason' in place)) {
+    collection.places.push(place);
+  }
+  // A quarter can be an attraction as well.
+  if (isNeighbourhood(feature.tags)) {
+    collection.neighbourhoods.push(namedPoint);
+    return null;
+  }
+  return 'reason' in place ? place : null;
+}
+
+/** Sorts features into the city's places, its neighbourhoods and skipped records. */
+export async function collectPlaces(
+  features: Iterable<OsmFeature> | AsyncIterable<OsmFeature>,
+  city: City,
+): Promise<PlaceCollection> {
+  const collection: PlaceCollection = {
+    places: [],
+    neighbourhoods: [],
+    skippedRecords: [],
+  };
+  const addedIds = new Set<string>();
+  for await (const feature of features) {
+    const rejection = addedIds.has(feature.id)
+      ? { reason: 'repeated id' }
+      : addFeature(collection, feature, city);
+    if (rejection) {
+      const label = (feature.id || (feature.tags.name ?? 'unnamed')).slice(
+        0,
+        MAX_ID_LENGTH,
+      );
+      collection.skippedRecords.push({ ...rejection, label });
+    } else {
+      addedIds.add(feature.id);
+    }
+  }
+  return collection;
+}

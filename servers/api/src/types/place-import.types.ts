@@ -1,0 +1,68 @@
+import type {
+  Coordinates,
+  Diet,
+  PlaceCategoryId,
+  WheelchairAccess,
+} from '@cityvane/shared';
+import type { SkippedRecord } from './import.types';
+
+export type OsmTags = Partial<Record<string, string>>;
+
+/** A node, way, relation or GeoJSON feature, reduced to one point. */
+export interface OsmFeature {
+  id: string;
+  tags: OsmTags;
+  /** Null when the source has no valid coordinates for it. */
+  point: Coordinates | null;
+}
+
+export interface NamedPoint extends Coordinates {
+  id: string;
+  name: string;
+  englishName: string | null;
+}
+
+/** The properties that decide whether two places are one venue. */
+export interface VenueIdentity extends NamedPoint {
+  categoryIds: PlaceCategoryId[];
+}
+
+interface PlaceAttributes extends VenueIdentity {
+  isIndoor: boolean;
+  street: string | null;
+  houseNumber: string | null;
+  website: string | null;
+  phone: string | null;
+  wheelchair: WheelchairAccess | null;
+  diet: Diet | null;
+}
+
+/** A place as one source describes it. */
+export interface PlaceRecord extends PlaceAttributes {
+  address: string | null;
+  openingHours: string | null;
+}
+
+export interface StoredPlaceRecord {
+  sourceId: number;
+  cityKey: string;
+  /** The listed place that the record was merged into; null for a new record. */
+  placeId: string | null;
+  record: PlaceRecord;
+}
+
+/** The columns of `places` that derive from its records. */
+export interface ListedPlace extends PlaceAttributes {
+  cityKey: string;
+  timezone: string;
+  address: string;
+  scheduleId: number | null;
+}
+
+export interface PlaceCollection {
+  places: PlaceRecord[];
+  neighbourhoods: NamedPoint[];
+  skippedRecords: SkippedRecord[];
+}
+
+export type NonEmptyArray<Item> = [Item, ...Item[]];
