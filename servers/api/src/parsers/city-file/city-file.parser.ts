@@ -1,0 +1,119 @@
+import { LineCounter, parseDocument } from 'yaml';
+import {
+  SOURCE_KINDS,
+  type CityFile,
+  type SourceDefinition,
+  type SourceKind,
+} from '../../types/city.types';
+import { resolveLocation } from '../../utils/source-location.utils';
+import { toStorableLine } from '../../utils/storable-text.utils';
+import type { CityDocument } from './city-file.schema';
+import { assertCityDocument } from './city-file.validator';
+
+const CASE_INSENSITIVE_KEYS: unknown[] = [
+  'key',
+  'category',
+  'format',
+  'encoding',
+];
+const EMPTY_VALUES = ['', '~', 'null'];
+
+/** Returning undefined removes a key or list item that has no value. */
+function normalizeValue(key: unknown, value: unknown): unknown {
+  if (Array.isArray(value)) {
+    return value.filter(item => item !== undefined);
+  }
+  if (typeof value !== 'string') {
+    return value ?? undefined;
+  }
+  // A file name may contain consecutive spaces.
+  const text = value.trim().split(' ').map(toStorableLine).join(' ');
+  if (EMPTY_VALUES.includes(text)) {
+    return undefined;
+  }
+  return CASE_INSENSITIVE_KEYS.includes(key) ? text.toLowerCase() : text;
+}
+
+function parseYaml(text: string): unknown {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(text, {
+    // Every scalar stays text, so `countryCode: NO` and `region: 09` mean what they say.
+    schema: 'failsafe',
+    merge: true,
+    // A pretty error quotes the line, which may hold a source's credentials.
+    prettyErrors: false,
+    logLevel: 'error',
+    lineCounter,
+  });
+  const [error] = document.errors;
+  if (error) {
+    const { line } = lineCounter.linePos(error.pos[0]);
+    throw new Error(`line ${line} is not valid YAML: ${error.message}`);
+  }
+  return document.toJS({ reviver: normalizeValue });
+}
+
+/** Fixes the letter case only, because Intl would also replace Europe/Kyiv with its former name. */
+function normalizeTimezone(timeZone: string): string {
+  const resolvedName = new Intl.DateTimeFormat('en', {
+    timeZone,
+  }).resolvedOptions().timeZone;
+  return resolvedName.toLowerCase() === timeZone.toLowerCase()
+    ? resolvedName
+    : timeZone;
+}
+
+function listSources(
+  document: CityDocument,
+  kind: SourceKind,
+  filePath: string,
+): SourceDefinition[] {
+  const sources: SourceDefinition[] = [];
+  for (const [index, entry] of (document[kind] ?? []).entries()) {
+    // Calendar sites publish https feeds under the webcal scheme.
+    const location = resolveLocation(
+      entry.source.replace(/^webcal:/i, 'https:'),
+      filePath,
+    );
+    if (!location) {
+      throw new Error(
+        `${kind}[${index}].source must be a path, or an http or https URL`,
+      );
+    }
+    const earlierIndex = sources.findIndex(
+      source => source.location === location,
+    );
+    if (earlierIndex !== -1) {
+      throw new Error(
+        `${kind}[${index}] repeats the source of ${kind}[${earlierIndex}]`,
+      );
+    }
+    sources.push({ kind, location, entry });
+  }
+  return sources;
+}
+
+/** Relative sources resolve against `filePath`. */
+export function parseCityFile(text: string, filePath: string): CityFile {
+  const document = parseYaml(text);
+  assertCityDocument(document);
+  return {
+    city: {
+      key: document.key,
+      name: document.name,
+      // Intl.Locale fixes the letter case and turns UK into GB.
+      countryCode:
+        new Intl.Locale('en', { region: document.countryCode }).region ??
+        document.countryCode,
+      region: document.region ?? null,
+      timezone: normalizeTimezone(document.timezone),
+      lat: document.center.lat,
+      lng: document.center.lng,
+      radiusKm: document.radiusKm,
+    },
+    aliases: document.aliases ?? [],
+    sources: SOURCE_KINDS.flatMap(kind =>
+      listSources(document, kind, filePath),
+    ),
+  };
+}

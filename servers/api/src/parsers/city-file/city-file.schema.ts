@@ -1,0 +1,75 @@
+import {
+  CoordinatesSchema,
+  EVENT_CATEGORY_IDS,
+  type EventCategoryId,
+} from '@cityvane/shared';
+import { Type, type Static } from '@sinclair/typebox';
+
+const MAX_RADIUS_KM = 500;
+const STRICT = { additionalProperties: false };
+
+const TextSchema = Type.String({ maxLength: 200 });
+const WebUrlSchema = Type.String({ format: 'web-url' });
+
+const SourceEntrySchema = Type.Object(
+  {
+    source: Type.String(),
+    format: Type.Optional(TextSchema),
+    encoding: Type.Optional(Type.String({ format: 'encoding' })),
+  },
+  STRICT,
+);
+
+const EventSourceEntrySchema = Type.Object(
+  {
+    ...SourceEntrySchema.properties,
+    name: TextSchema,
+    url: Type.Optional(WebUrlSchema),
+    category: Type.Optional(
+      Type.Unsafe<EventCategoryId>({ enum: EVENT_CATEGORY_IDS }),
+    ),
+    venue: Type.Optional(
+      Type.Object(
+        { name: TextSchema, ...CoordinatesSchema.properties },
+        STRICT,
+      ),
+    ),
+  },
+  STRICT,
+);
+
+const ArticleSourceEntrySchema = Type.Object(
+  {
+    ...SourceEntrySchema.properties,
+    name: TextSchema,
+    url: WebUrlSchema,
+    license: Type.Optional(TextSchema),
+  },
+  STRICT,
+);
+
+const NewsSourceEntrySchema = Type.Object(
+  { ...SourceEntrySchema.properties, name: TextSchema },
+  STRICT,
+);
+
+export const CityDocumentSchema = Type.Object(
+  {
+    key: Type.String({ format: 'city-key' }),
+    name: TextSchema,
+    aliases: Type.Optional(Type.Array(TextSchema)),
+    countryCode: Type.String({ format: 'country-code' }),
+    region: Type.Optional(TextSchema),
+    timezone: Type.String({ format: 'timezone' }),
+    center: Type.Object(CoordinatesSchema.properties, STRICT),
+    radiusKm: Type.Number({ exclusiveMinimum: 0, maximum: MAX_RADIUS_KM }),
+    places: Type.Optional(Type.Array(SourceEntrySchema)),
+    placeDetails: Type.Optional(Type.Array(SourceEntrySchema)),
+    events: Type.Optional(Type.Array(EventSourceEntrySchema)),
+    articles: Type.Optional(Type.Array(ArticleSourceEntrySchema)),
+    news: Type.Optional(Type.Array(NewsSourceEntrySchema)),
+    weather: Type.Optional(Type.Array(SourceEntrySchema)),
+  },
+  STRICT,
+);
+export type CityDocument = Static<typeof CityDocumentSchema>;
