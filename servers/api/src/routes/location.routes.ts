@@ -1,3 +1,35 @@
+import {
+  CoordinatesSchema,
+  CoveredCitySchema,
+  DataResponse,
+  LocationInfoSchema,
+} from '@cityvane/shared';
+import { Type } from '@sinclair/typebox';
+import { listCities } from '../db/repositories/city.repository';
+import { getLocationInfo } from '../services/location.service';
 import type { RoutePlugin } from '../types/route.types';
 
-export const locationRoutes: RoutePlugin = async () => {};
+export const locationRoutes: RoutePlugin = async (app, dependencies) => {
+  app.get(
+    '/location',
+    {
+      schema: {
+        summary: 'Returns the city, neighbourhood and timezone of a point',
+        querystring: CoordinatesSchema,
+        response: { 200: DataResponse(LocationInfoSchema) },
+      },
+    },
+    async ({ query }) => ({ data: await getLocationInfo(dependencies, query) }),
+  );
+
+  app.get(
+    '/cities',
+    {
+      schema: {
+        summary: 'Lists the covered cities',
+        response: { 200: DataResponse(Type.Array(CoveredCitySchema)) },
+      },
+    },
+    async () => ({ data: await listCities(dependencies.database) }),
+  );
+};

@@ -1,9 +1,12 @@
 import { EARTH_RADIUS_M } from '@cityvane/shared';
+import { randomUUID } from 'node:crypto';
 import { runInTransaction } from '../../db/database';
 import { ensureSchedules } from '../../services/schedule.service';
+import { normalizeName } from '../../utils/text.utils';
 import { insertPlace, VIENNA_CENTER } from './row-builders';
 import { createTestApp } from './test-app';
 import { createTestClock, TEST_TIME } from './test-clock';
+import { insertRow } from './test-database';
 
 /** Returns the point `distanceM` north of the centre of Vienna. */
 export function getPointAtDistance(distanceM) {
@@ -34,6 +37,25 @@ export function insertPlaceWithHours(
       timezone,
       ...columns,
     });
+  });
+}
+
+/** Inserts a neighbourhood of Vienna from a source of its own. */
+export async function insertNeighbourhood(database, name, columns = {}) {
+  const source = await insertRow(database, 'sources', {
+    city_key: 'vienna',
+    kind: 'places',
+    location: randomUUID(),
+    entry: {},
+  });
+  return insertRow(database, 'neighbourhoods', {
+    source_id: source.id,
+    id: `node/${randomUUID()}`,
+    city_key: 'vienna',
+    name,
+    search_name: normalizeName(name),
+    ...VIENNA_CENTER,
+    ...columns,
   });
 }
 

@@ -1,0 +1,36 @@
+import type { Coordinates } from '@cityvane/shared';
+import type { Queryable } from '../database';
+
+/** A neighbourhood is stored as its centre, so a point further away is not named after it. */
+const NEIGHBOURHOOD_RADIUS_M = 1500;
+
+interface CoveredLocation {
+  cityKey: string;
+  cityName: string;
+  timezone: string;
+  neighbourhoodName: string | null;
+}
+
+/** Returns the nearest city whose radius contains `point`, with the nearest neighbourhood. */
+export async function findCoveredLocation(
+  database: Queryable,
+  point: Coordinates,
+): Promise<CoveredLocation | null> {
+  const { rows } = await database.query<CoveredLocation>({
+    name: 'find-covered-location',
+    text: `WITH request AS MATERIALIZED (
+             SELECT to_position($1, $2) AS origin, $3::float8 AS neighbourhood_radius_m
+           )
+           SELECT key AS "cityKey", name AS "cityName", timezone,
+             (SELECT name FROM neighbourhoods
+              WHERE position <@ cube_enlarge(origin, neighbourhood_radius_m, 3)
+                AND position <-> origin <= neighbourhood_radius_m
+              ORDER BY position <-> origin LIMIT 1) AS "neighbourhoodName"
+           FROM request CROSS JOIN cities
+           WHERE position <-> origin <= radius_km * 1000
+           ORDER BY position <-> origin, key
+           LIMIT 1`,
+    values: [point.lat, point.lng, NEIGHBOURHOOD_RADIUS_M],
+  });
+  return rows[0] ?? null;
+}
