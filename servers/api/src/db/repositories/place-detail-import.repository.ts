@@ -1,0 +1,81 @@
+import { queryInBatches } from '../batch-query';
+import type { Queryable } from '../database';
+
+export interface PlaceDetail {
+  placeId: string;
+  rating: number | null;
+  price: number | null;
+}
+
+export interface StoredPhoto {
+  photoId: string;
+  location: string;
+  /** Null for a URL. */
+  fileVersion: string | null;
+}
+
+export interface PlacePhoto extends StoredPhoto {
+  placeId: string;
+  sortIndex: number;
+  credit: string | null;
+  sourceUrl: string | null;
+}
+
+export async function listStoredPhotos(
+  database: Queryable,
+  sourceId: number,
+): Promise<StoredPhoto[]> {
+  const { rows } = await database.query<StoredPhoto>(
+    `SELECT photo_id AS "photoId", photo_location AS location, file_version AS "fileVersion"
+     FROM place_photos WHERE source_id = $1`,
+    [sourceId],
+  );
+  return rows;
+}
+
+/** Returns the ids of the places that had details from the source. */
+export async function deletePlaceDetails(
+  database: Queryable,
+  sourceId: number,
+): Promise<string[]> {
+  await database.query('DELETE FROM place_photos WHERE source_id = $1', [
+    sourceId,
+  ]);
+  const { rows } = await database.query<{ placeId: string }>(
+    'DELETE FROM place_details WHERE source_id = $1 RETURNING place_id AS "placeId"',
+    [sourceId],
+  );
+  return rows.map(row => row.placeId);
+}
+
+export async function insertPlaceDetails(
+  database: Queryable,
+  sourceId: number,
+  details: PlaceDetail[],
+): Promise<void> {
+  await queryInBatches(
+    database,
+    `INSERT INTO place_details (source_id, place_id, rating, price)
+     SELECT $2, * FROM json_to_recordset($1) AS batch ("placeId" text, rating numeric, price smallint)`,
+    details,
+    [sourceId],
+  );
+}
+
+export async function insertPlacePhotos(
+  database: Queryable,
+  sourceId: number,
+  photos: PlacePhoto[],
+): Promise<void> {
+  await queryInBatches(
+    database,
+    `INSERT INTO place_photos
+       (source_id, place_id, sort_index, photo_id, photo_location, file_version, credit, source_url)
+     SELECT $2, * FROM json_to_recordset($1) AS batch (
+       "placeId" text, "sortIndex" integer, "photoId" text, location text, "fileVersion" text,
+       credit text, "sourceUrl" text
+     )`,
+    photos,
+    [sourceId],
+  );
+}

@@ -1,0 +1,122 @@
+import type { City } from '../../types/city.types';
+import type { ListedPlace } from '../../types/place-import.types';
+import { queryInBatches } from '../batch-query';
+import type { Queryable } from '../database';
+import { addSearchNames } from './neighbourhood-import.repository';
+
+/** Another city's copy of a venue can lie just outside this city's radius. */
+const OVERLAP_MARGIN_M = 1000;
+
+const IMPORTED_COLUMNS = [
+  'city_key',
+  'name',
+  'english_name',
+  'search_name',
+  'english_search_name',
+  'category_ids',
+  'is_indoor',
+  'lat',
+  'lng',
+  'timezone',
+  'address',
+  'street',
+  'house_number',
+  'website',
+  'phone',
+  'wheelchair',
+  'diet',
+  'schedule_id',
+];
+
+/** Returns the places that the city's sources list, and those of other cities that they could duplicate. */
+export async function listMergeablePlaces(
+  database: Queryable,
+  city: City,
+): Promise<ListedPlace[]> {
+  const { rows } = await database.query<ListedPlace>(
+    `SELECT id, city_key AS "cityKey", name, english_name AS "englishName",
+       category_ids AS "categoryIds", is_indoor AS "isIndoor", lat, lng, timezone, address, street,
+       house_number AS "houseNumber", website, phone, wheelchair, diet, schedule_id AS "scheduleId"
+     FROM places
+     WHERE id IN (
+       SELECT place_id FROM place_records JOIN sources ON sources.id = source_id
+       WHERE sources.city_key = $1
+       UNION
+       SELECT id FROM places WHERE position <@ cube_enlarge(to_position($2, $3), $4, 3)
+     )`,
+    [city.key, city.lat, city.lng, city.radiusKm * 1000 + OVERLAP_MARGIN_M],
+  );
+  return rows;
+}
+
+export async function listCityPlaceIds(
+  database: Queryable,
+  cityKey: string,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM places WHERE city_key = $1',
+    [cityKey],
+  );
+  return rows.map(row => row.id);
+}
+
+export async function filterListedIds(
+  database: Queryable,
+  ids: string[],
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM places WHERE id = ANY ($1)',
+    [ids],
+  );
+  return rows.map(row => row.id);
+}
+
+export async function upsertPlaces(
+  database: Queryable,
+  places: ListedPlace[],
+): Promise<void> {
+  await queryInBatches(
+    database,
+    `INSERT INTO places (id, ${IMPORTED_COLUMNS.join()})
+     SELECT * FROM json_to_recordset($1) AS batch (
+       id text, "cityKey" text, name text, "englishName" text, "searchName" text,
+       "englishSearchName" text, "categoryIds" text[], "isIndoor" boolean, lat float8, lng float8,
+       timezone text, address text, street text, "houseNumber" text, website text, phone text,
+       wheelchair text, diet text, "scheduleId" integer
+     )
+     ON CONFLICT (id) DO UPDATE
+     SET ${IMPORTED_COLUMNS.map(column => `${column} = excluded.${column}`).join()}`,
+    places.map(addSearchNames),
+  );
+}
+
+export async function deletePlaces(
+  database: Queryable,
+  placeIds: string[],
+): Promise<void> {
+  await database.query('DELETE FROM places WHERE id = ANY ($1)', [placeIds]);
+}
+
+/** Moves users' saves and ratings to `toPlaceId`. A user who has both keeps that of `toPlaceId`. */
+export async function movePlaceReferences(
+  database: Queryable,
+  fromPlaceId: string,
+  toPlaceId: string,
+): Promise<void> {
+  for (const tableName of ['saved_places', 'place_ratings']) {
+    await database.query(
+      `UPDATE ${tableName} SET place_id = $2
+       WHERE place_id = $1 AND user_id NOT IN (SELECT user_id FROM ${tableName} WHERE place_id = $2)`,
+      [fromPlaceId, toPlaceId],
+    );
+    await database.query(`DELETE FROM ${tableName} WHERE place_id = $1`, [
+      fromPlaceId,
+    ]);
+  }
+}
+
+export async function analyzePlaces(database: Queryable): Promise<void> {
+  await database.query(
+    'ANALYZE places, place_records, schedules, neighbourhoods, search_terms',
+  );
+}

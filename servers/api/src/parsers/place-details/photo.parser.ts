@@ -1,0 +1,29 @@
+import sharp from 'sharp';
+
+const MAX_INPUT_PIXEL_COUNT = 120_000_000;
+/** Fills the width of a large phone at three pixels per point. */
+const MAX_EDGE_PIXELS = 1280;
+const JPEG_QUALITY = 80;
+/** SVG is left out: it can refer to other files, and take minutes to render. */
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
+
+/** Returns an upright JPEG without the original's metadata, such as its GPS position. */
+export async function resizePhoto(content: Buffer): Promise<Buffer> {
+  const image = sharp(content, {
+    limitInputPixels: MAX_INPUT_PIXEL_COUNT,
+    failOn: 'error',
+    autoOrient: true,
+  });
+  const { format } = await image.metadata();
+  if (!PHOTO_FORMATS.includes(format)) {
+    throw new Error(`${format} is not a photo format`);
+  }
+  return image
+    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY, progressive: true })
+    .toBuffer();
+}

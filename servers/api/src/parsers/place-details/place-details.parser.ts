@@ -1,0 +1,86 @@
+import { isWebUrl } from '@cityvane/shared';
+import type { SkippedRecord } from '../../types/import.types';
+import { parseCsvTable, type CsvRow } from '../csv/csv-table.parser';
+import { parseDecimal } from '../csv/decimal.parser';
+
+const OPTIONAL_COLUMNS = [
+  'rating',
+  'price',
+  'photo',
+  'photoCredit',
+  'photoSourceUrl',
+] as const;
+const PRICE_LEVELS = [1, 2, 3, 4];
+
+type Column = 'placeId' | (typeof OPTIONAL_COLUMNS)[number];
+
+export interface PlaceDetailRow {
+  lineNumber: number;
+  placeId: string;
+  rating: number | null;
+  price: number | null;
+  photo: string | null;
+  photoCredit: string | null;
+  photoSourceUrl: string | null;
+}
+
+function parseRating(text: string): number | null {
+  const rating = parseDecimal(text);
+  return rating !== null && rating >= 0 && rating <= 10 ? rating : null;
+}
+
+/** Accepts a level, or as many currency signs, such as "€€". */
+function parsePrice(text: string): number | null {
+  const price = /^\p{Sc}+$/u.test(text) ? text.length : parseDecimal(text);
+  return PRICE_LEVELS.find(level => level === price) ?? null;
+}
+
+function findSkipReason(values: Record<Column, string>): string | null {
+  if (!values.placeId) {
+    return 'no placeId';
+  }
+  if (values.rating && parseRating(values.rating) === null) {
+    return 'rating is not a number from 0 to 10';
+  }
+  if (values.price && parsePrice(values.price) === null) {
+    return 'price is not 1, 2, 3 or 4';
+  }
+  return values.rating || values.price || values.photo
+    ? null
+    : 'no rating, price or photo';
+}
+
+function toDetailRow({ lineNumber, values }: CsvRow<Column>): PlaceDetailRow {
+  return {
+    lineNumber,
+    placeId: values.placeId,
+    rating: parseRating(values.rating),
+    price: parsePrice(values.price),
+    photo: values.photo || null,
+    photoCredit: values.photoCredit || null,
+    photoSourceUrl: isWebUrl(values.photoSourceUrl)
+      ? values.photoSourceUrl
+      : null,
+  };
+}
+
+export function parsePlaceDetails(text: string): {
+  rows: PlaceDetailRow[];
+  skippedRecords: SkippedRecord[];
+} {
+  const table = parseCsvTable<Column>(text, {
+    requiredColumns: ['placeId'],
+    optionalColumns: OPTIONAL_COLUMNS,
+  });
+  const { skippedRecords } = table;
+  const rows: PlaceDetailRow[] = [];
+  for (const row of table.rows) {
+    const reason = findSkipReason(row.values);
+    if (reason) {
+      skippedRecords.push({ reason, label: `line ${row.lineNumber}` });
+    } else {
+      rows.push(toDetailRow(row));
+    }
+  }
+  return { rows, skippedRecords };
+}

@@ -1,0 +1,113 @@
+import { EARTH_RADIUS_M, getDistanceM, toRadians } from '@cityvane/shared';
+import { compact, uniq } from 'es-toolkit';
+import type {
+  NonEmptyArray,
+  VenueIdentity,
+} from '../../types/place-import.types';
+import { normalizeName } from '../../utils/text.utils';
+
+const MAX_DUPLICATE_DISTANCE_M = 50;
+const MAX_LATITUDE_DIFFERENCE =
+  MAX_DUPLICATE_DISTANCE_M / (EARTH_RADIUS_M * toRadians(1));
+
+/** A node of a disjoint-set forest: the nodes under one root are one venue. */
+interface VenueNode {
+  venue: VenueIdentity;
+  parent: VenueNode | null;
+}
+
+function findRoot(node: VenueNode): VenueNode {
+  let root = node;
+  while (root.parent) {
+    root = root.parent;
+  }
+  return root;
+}
+
+function joinNodes(node: VenueNode, otherNode: VenueNode): void {
+  const root = findRoot(node);
+  const otherRoot = findRoot(otherNode);
+  if (root !== otherRoot) {
+    otherRoot.parent = root;
+  }
+}
+
+/** Puts each item in the group of each of its keys. */
+function groupByKeys<Item>(
+  items: Item[],
+  getKeys: (item: Item) => unknown[],
+): NonEmptyArray<Item>[] {
+  const groups = new Map<unknown, NonEmptyArray<Item>>();
+  for (const item of items) {
+    for (const key of getKeys(item)) {
+      const group = groups.get(key);
+      if (group) {
+        group.push(item);
+      } else {
+        groups.set(key, [item]);
+      }
+    }
+  }
+  return [...groups.values()];
+}
+
+/** A bare number is a row number of its file, so it identifies nothing in another file. */
+function getIdKeys({ venue }: VenueNode): string[] {
+  return /^\d+$/.test(venue.id) ? [] : [venue.id];
+}
+
+function getNameKeys({ venue }: VenueNode): string[] {
+  return uniq(
+    compact([venue.name, venue.englishName]).map(
+      name => normalizeName(name) || name,
+    ),
+  );
+}
+
+function isSameVenue(venue: VenueIdentity, namesake: VenueIdentity): boolean {
+  return (
+    getDistanceM(venue, namesake) <= MAX_DUPLICATE_DISTANCE_M &&
+    venue.categoryIds.some(id => namesake.categoryIds.includes(id))
+  );
+}
+
+/** Sweeps from south to north, so that a chain's branches are not all compared with each other. */
+function joinNearbyNodes(sameNameNodes: VenueNode[]): void {
+  let candidates: VenueNode[] = [];
+  for (const node of sameNameNodes.sort((a, b) => a.venue.lat - b.venue.lat)) {
+    candidates = candidates.filter(
+      ({ venue }) => node.venue.lat - venue.lat <= MAX_LATITUDE_DIFFERENCE,
+    );
+    for (const candidate of candidates) {
+      if (isSameVenue(candidate.venue, node.venue)) {
+        joinNodes(candidate, node);
+      }
+    }
+    candidates.push(node);
+  }
+}
+
+/**
+ * Groups the items that are one venue: the same id, or the same name and a shared category within
+ * 50 m. Groups and their items keep the order of `items`.
+ */
+export function groupDuplicates<Item>(
+  items: Item[],
+  getVenue: (item: Item) => VenueIdentity,
+): NonEmptyArray<Item>[] {
+  const nodes = items.map(item => ({
+    item,
+    venue: getVenue(item),
+    parent: null,
+  }));
+  for (const sameIdNodes of groupByKeys(nodes, getIdKeys)) {
+    sameIdNodes.forEach(node => joinNodes(sameIdNodes[0], node));
+  }
+  groupByKeys(nodes, getNameKeys).forEach(joinNearbyNodes);
+  return groupByKeys(nodes, node => [findRoot(node)]).map(
+    ([firstNode, ...otherNodes]) => [
+      firstNode.item,
+      ...otherNodes.map(node => node.item),
+    ],
+  );
+}
