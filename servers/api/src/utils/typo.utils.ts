@@ -1,0 +1,47 @@
+import { range, uniq } from 'es-toolkit';
+
+/** Nearly every shorter text is one typo away from many unrelated names. */
+const MIN_TYPO_TEXT_LENGTH = 4;
+const UNICODE_BLOCK_SIZE = 128;
+const MAX_BLOCK_COUNT = 2;
+
+/**
+ * Returns LIKE patterns for every text that is one deletion, insertion, substitution or
+ * transposition away from `normalizedText`. Each has at most one wildcard, `_`.
+ */
+export function listTypoPatterns(normalizedText: string): string[] {
+  const characters = [...normalizedText];
+  if (characters.length < MIN_TYPO_TEXT_LENGTH) {
+    return [];
+  }
+  const patterns = characters.flatMap((character, index) => [
+    characters.toSpliced(index, 1),
+    characters.toSpliced(index, 0, '_'),
+    characters.toSpliced(index, 1, '_'),
+    characters.toSpliced(index, 2, characters[index + 1] ?? '', character),
+  ]);
+  return uniq([
+    ...patterns.map(pattern => pattern.join('')),
+    `${normalizedText}_`,
+  ]);
+}
+
+/**
+ * Returns the characters that a wildcard can stand for: a space, and the letters in the Unicode
+ * blocks of `normalizedText`. That is a to z for Latin text, and likewise for other alphabets.
+ */
+export function listAlphabet(normalizedText: string): string[] {
+  const blockIndexes = uniq(
+    [...normalizedText.replaceAll(' ', '')].map(character =>
+      Math.floor((character.codePointAt(0) ?? 0) / UNICODE_BLOCK_SIZE),
+    ),
+  );
+  const letters = blockIndexes
+    .slice(0, MAX_BLOCK_COUNT)
+    .flatMap(index =>
+      range(index * UNICODE_BLOCK_SIZE, (index + 1) * UNICODE_BLOCK_SIZE),
+    )
+    .map(codePoint => String.fromCodePoint(codePoint))
+    .filter(character => /[\p{Ll}\p{Lo}]/u.test(character));
+  return [' ', ...letters];
+}
