@@ -1,0 +1,120 @@
+import type { SourceDefinition, SourceKind } from '../../types/city.types';
+import type {
+  ImportCounts,
+  Source,
+  SourceFingerprint,
+} from '../../types/source.types';
+import type { Queryable } from '../database';
+
+const SOURCE_COLUMNS = `id, city_key AS "cityKey", kind, location, entry, fingerprint,
+  imported_count AS "importedCount", skip_summaries AS "skipSummaries",
+  last_success_at AS "lastSuccessAt", last_error AS "lastError"`;
+
+export async function findSource(
+  database: Queryable,
+  sourceId: number,
+): Promise<Source | null> {
+  const { rows } = await database.query<Source>(
+    `SELECT ${SOURCE_COLUMNS} FROM sources WHERE id = $1`,
+    [sourceId],
+  );
+  return rows[0] ?? null;
+}
+
+export async function listCitySources(
+  database: Queryable,
+  cityKey: string,
+): Promise<Source[]> {
+  const { rows } = await database.query<Source>(
+    `SELECT ${SOURCE_COLUMNS} FROM sources WHERE city_key = $1 ORDER BY id`,
+    [cityKey],
+  );
+  return rows;
+}
+
+export async function listSourceIds(
+  database: Queryable,
+  kinds: readonly SourceKind[],
+): Promise<number[]> {
+  const { rows } = await database.query<{ id: number }>(
+    'SELECT id FROM sources WHERE kind = ANY ($1) ORDER BY id',
+    [kinds],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Returns the stored sources in the order of `definitions`. */
+export async function upsertSources(
+  database: Queryable,
+  cityKey: string,
+  definitions: SourceDefinition[],
+): Promise<Source[]> {
+  const sources: Source[] = [];
+  for (const { kind, location, entry } of definitions) {
+    const { rows } = await database.query<Source>(
+      `INSERT INTO sources (city_key, kind, location, entry) VALUES ($1, $2, $3, $4)
+       ON CONFLICT (city_key, kind, location) DO UPDATE SET entry = excluded.entry
+       RETURNING ${SOURCE_COLUMNS}`,
+      [cityKey, kind, location, entry],
+    );
+    sources.push(...rows);
+  }
+  return sources;
+}
+
+export async function recordSourceSuccess(
+  database: Queryable,
+  sourceId: number,
+  result: ImportCounts & { fingerprint: SourceFingerprint | null },
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `UPDATE sources
+     SET fingerprint = $2, imported_count = $3, skip_summaries = $4, last_success_at = $5,
+       last_error = NULL
+     WHERE id = $1`,
+    [
+      sourceId,
+      result.fingerprint,
+      result.importedCount,
+      JSON.stringify(result.skipSummaries),
+      now,
+    ],
+  );
+}
+
+export async function recordSourceError(
+  database: Queryable,
+  sourceId: number,
+  message: string,
+): Promise<void> {
+  await database.query('UPDATE sources SET last_error = $2 WHERE id = $1', [
+    sourceId,
+    message,
+  ]);
+}
+
+export async function deleteSources(
+  database: Queryable,
+  sourceIds: number[],
+): Promise<void> {
+  await database.query('DELETE FROM sources WHERE id = ANY ($1)', [sourceIds]);
+}
+
+/** Returns a value that changes with the places of the city or of a city that overlaps it. */
+export async function getPlacesVersion(
+  database: Queryable,
+  cityKey: string,
+): Promise<string> {
+  const { rows } = await database.query<{ version: string }>(
+    `SELECT concat(sources.id, fingerprint ->> 'contentHash', fingerprint ->> 'contextHash') AS version
+     FROM cities AS city
+     JOIN cities AS other
+       ON city.position <-> other.position <= (city.radius_km + other.radius_km) * 1000
+     JOIN sources ON sources.city_key = other.key AND sources.kind = 'places'
+     WHERE city.key = $1 AND fingerprint IS NOT NULL
+     ORDER BY sources.id`,
+    [cityKey],
+  );
+  return rows.map(row => row.version).join();
+}
