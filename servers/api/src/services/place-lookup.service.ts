@@ -8,8 +8,8 @@ import {
   listPlacesByIds,
 } from '../db/repositories/place-lookup.repository';
 import type { AppDependencies } from '../types/dependency.types';
-import { ApiError } from '../utils/api-error';
 import { parseOptionalOrigin } from '../utils/origin.utils';
+import { createPlaceNotFoundError } from '../utils/place-error';
 import {
   createMappingContext,
   getPhotoUrl,
@@ -54,7 +54,7 @@ export async function getPlaceDetail(
   const origin = parseOptionalOrigin(query);
   const row = await findPlaceDetail(database, placeId, userId, referenceTime);
   if (!row) {
-    throw new ApiError(404, 'place_not_found', 'No listed place has this id');
+    throw createPlaceNotFoundError();
   }
   const context = createMappingContext(
     config.PUBLIC_URL,
