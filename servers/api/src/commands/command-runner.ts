@@ -1,0 +1,28 @@
+import { systemClock } from '@cityvane/shared';
+import type { Pool } from 'pg';
+import { loadDatabaseConfig } from '../config';
+import { createDatabase } from '../db/database';
+import { assertMigrationsApplied } from '../db/migrate';
+import type { CoreDependencies } from '../types/dependency.types';
+
+/** Runs `operation` on the database of DATABASE_URL, then closes the connections. */
+export async function runWithDatabase<Result>(
+  operation: (database: Pool) => Promise<Result>,
+): Promise<Result> {
+  const database = createDatabase(loadDatabaseConfig(process.env).DATABASE_URL);
+  try {
+    return await operation(database);
+  } finally {
+    await database.end();
+  }
+}
+
+/** As `runWithDatabase`, but refuses a database with pending migrations. */
+export function runWithDependencies<Result>(
+  operation: (dependencies: CoreDependencies) => Promise<Result>,
+): Promise<Result> {
+  return runWithDatabase(async database => {
+    await assertMigrationsApplied(database);
+    return operation({ database, clock: systemClock });
+  });
+}

@@ -1,0 +1,9 @@
+import { removeCity } from '../services/city-removal.service';
+import { runWithDependencies } from './command-runner';
+
+export async function runCommand(cityKey: string): Promise<void> {
+  await runWithDependencies(dependencies =>
+    removeCity(dependencies, cityKey.toLowerCase()),
+  );
+  console.log(`Removed ${cityKey}.`);
+}

@@ -1,0 +1,59 @@
+import { sumBy } from 'es-toolkit';
+import type { GuideRefreshResult } from '../services/guide-generation.service';
+import type {
+  ImportCounts,
+  SkipSummary,
+  SourceReport,
+} from '../types/source.types';
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
+export function formatImportCounts({
+  importedCount,
+  skipSummaries,
+}: ImportCounts): string {
+  const skippedCount = sumBy(skipSummaries, summary => summary.count);
+  return `${formatCount(importedCount)} imported, ${formatCount(skippedCount)} skipped`;
+}
+
+function formatSkipSummary({
+  reason,
+  count,
+  exampleLabels,
+}: SkipSummary): string {
+  const examples =
+    count > exampleLabels.length ? [...exampleLabels, '…'] : exampleLabels;
+  return `    ${formatCount(count)} × ${reason} (${examples.join(', ')})`;
+}
+
+export function formatSourceReport(report: SourceReport): string {
+  const heading = `${report.kind} ${report.label}`;
+  switch (report.status) {
+    case 'failed':
+      return `${heading}: FAILED: ${report.error}`;
+    case 'removed':
+      return `${heading}: removed, no longer in the city file`;
+    case 'unchanged':
+      return `${heading}: unchanged (earlier ${formatImportCounts(report)})`;
+    case 'imported':
+      return [
+        `${heading}: ${formatImportCounts(report)}`,
+        ...report.skipSummaries.map(formatSkipSummary),
+      ].join('\n');
+  }
+}
+
+export function formatGuideResult({
+  cityKey,
+  status,
+  sectionKeys,
+  error,
+}: GuideRefreshResult): string {
+  const summary =
+    sectionKeys.length > 0
+      ? `${status}, with ${sectionKeys.join(', ')}`
+      : 'no sections';
+  return `guide ${cityKey}: ${summary}${error ? `; ${error}` : ''}`;
+}

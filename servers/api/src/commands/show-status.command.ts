@@ -1,0 +1,62 @@
+import { sortBy } from 'es-toolkit';
+import {
+  getSharesWithHours,
+  listCityStatuses,
+  type CityStatus,
+} from '../db/repositories/city-status.repository';
+import { listCitySources } from '../db/repositories/source.repository';
+import { SOURCE_KINDS } from '../types/city.types';
+import type { CoreDependencies } from '../types/dependency.types';
+import type { Source } from '../types/source.types';
+import { getSourceLabel } from '../utils/source-location.utils';
+import { runWithDependencies } from './command-runner';
+import { formatCount, formatImportCounts } from './report-format';
+
+function formatShareWithHours(share: number | null): string {
+  return share === null ? '' : `, ${Math.round(share * 100)}% with hours`;
+}
+
+function printCity({
+  key,
+  name,
+  placeCount,
+  shareWithHours,
+  eventCount,
+}: CityStatus): void {
+  console.log(
+    `${name} (${key}): ${formatCount(placeCount)} places${formatShareWithHours(shareWithHours)}, ${formatCount(eventCount)} events`,
+  );
+}
+
+function printSource(source: Source, shareWithHours: number | null): void {
+  console.log(
+    `  ${source.kind} ${getSourceLabel(source)}: ${formatImportCounts(source)}${formatShareWithHours(shareWithHours)}`,
+  );
+  console.log(
+    `    last success: ${source.lastSuccessAt?.toISOString() ?? 'never'}`,
+  );
+  if (source.lastError) {
+    console.log(`    last error: ${source.lastError}`);
+  }
+}
+
+async function printStatus({ database }: CoreDependencies): Promise<void> {
+  const cities = await listCityStatuses(database);
+  const sharesWithHours = await getSharesWithHours(database);
+  if (cities.length === 0) {
+    console.log('No cities yet. Load one with sync-city.');
+  }
+  for (const city of cities) {
+    printCity(city);
+    const sources = await listCitySources(database, city.key);
+    for (const source of sortBy(sources, [
+      ({ kind }) => SOURCE_KINDS.indexOf(kind),
+    ])) {
+      printSource(source, sharesWithHours.get(source.id) ?? null);
+    }
+  }
+}
+
+export function runCommand(): Promise<void> {
+  return runWithDependencies(printStatus);
+}

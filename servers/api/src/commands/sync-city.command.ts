@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { syncCity, type SyncProgress } from '../services/city-sync.service';
+import { runWithDependencies } from './command-runner';
+import { formatGuideResult, formatSourceReport } from './report-format';
+
+function printProgress({
+  kind,
+  label,
+  sourceNumber,
+  sourceCount,
+}: SyncProgress): void {
+  console.log(`[${sourceNumber}/${sourceCount}] Reading ${kind} ${label}`);
+}
+
+export async function runCommand(
+  file: string,
+  options: { dryRun?: boolean; force?: boolean },
+): Promise<void> {
+  // npm runs scripts in the repository root, and passes the caller's directory as INIT_CWD.
+  const cityFilePath = path.resolve(process.env.INIT_CWD ?? '', file);
+  const { city, sources, guide } = await runWithDependencies(dependencies =>
+    syncCity(dependencies, cityFilePath, {
+      isDryRun: options.dryRun,
+      isForced: options.force,
+      onProgress: printProgress,
+    }),
+  );
+
+  console.log(`\n${city.name} (${city.key})`);
+  for (const source of sources) {
+    console.log(`  ${formatSourceReport(source)}`);
+  }
+  console.log(
+    guide ? `  ${formatGuideResult(guide)}` : 'Dry run: nothing was written.',
+  );
+
+  const failedCount = sources.filter(
+    source => source.status === 'failed',
+  ).length;
+  if (failedCount > 0) {
+    throw new Error(
+      `${failedCount} of ${sources.length} sources failed. Their previous rows stay.`,
+    );
+  }
+}
