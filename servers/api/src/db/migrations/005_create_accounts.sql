@@ -14,13 +14,38 @@ CREATE TABLE sessions (
 
 CREATE INDEX sessions_user_id_index ON sessions (user_id);
 
--- No row means "none". "expired" is derived from current_period_end on each request.
+-- Addresses and codes are stored as hashes keyed with AUTH_SECRET in the next two tables.
+CREATE TABLE sign_in_codes (
+  email_hash bytea PRIMARY KEY,
+  code_hash bytea NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+-- One fixed window per rate limit and per email or client address.
+CREATE TABLE sign_in_counters (
+  subject_hash bytea NOT NULL,
+  limit_name text NOT NULL,
+  request_count integer NOT NULL,
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (subject_hash, limit_name)
+);
+
+-- The status that a client sees is derived from this row and the current time on each request.
 CREATE TABLE subscriptions (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  -- The next four columns hold the purchase that the billing provider confirmed.
   plan text CHECK (plan IN ('monthly', 'yearly')),
-  status text NOT NULL CHECK (status IN ('pending', 'active', 'cancelled')),
+  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'active', 'cancelled')),
   current_period_end timestamptz,
-  provider_ref text UNIQUE
+  provider_ref text UNIQUE,
+  -- The client's unconfirmed claim. It is not unique, so that it cannot block the real owner.
+  claimed_plan text CHECK (claimed_plan IN ('monthly', 'yearly')),
+  claimed_provider_ref text,
+  claimed_at timestamptz,
+  provider_checked_at timestamptz,
+  -- The end of an operator's grant, which the provider's answers do not change.
+  granted_until timestamptz
 );
 
 -- place_id has no foreign key in these tables: their rows outlive the place's listing.
@@ -40,3 +65,10 @@ CREATE TABLE place_ratings (
 );
 
 CREATE INDEX place_ratings_place_id_index ON place_ratings (place_id);
+
+-- user_id has no foreign key: the row records the deletion of that user.
+CREATE TABLE deletion_requests (
+  user_id uuid PRIMARY KEY,
+  requested_at timestamptz NOT NULL,
+  status text NOT NULL CHECK (status IN ('queued', 'done'))
+);

@@ -1,20 +1,39 @@
+import type { SubscriptionRecord } from '../../types/subscription.types';
 import type { Queryable } from '../database';
+import { SUBSCRIPTION_COLUMNS } from './subscription.repository';
 
-export interface SessionRecord {
-  userId: string;
-  currentPeriodEnd: Date | null;
-}
-
+/** Returns the session's user id with that user's subscription. */
 export async function findSession(
   database: Queryable,
   tokenHash: Buffer,
-): Promise<SessionRecord | null> {
-  const { rows } = await database.query<SessionRecord>({
+): Promise<SubscriptionRecord | null> {
+  const { rows } = await database.query<SubscriptionRecord>({
     name: 'find-session',
-    text: `SELECT user_id AS "userId", current_period_end AS "currentPeriodEnd"
+    text: `SELECT ${SUBSCRIPTION_COLUMNS}
            FROM sessions LEFT JOIN subscriptions USING (user_id)
            WHERE token_hash = $1`,
     values: [tokenHash],
   });
   return rows[0] ?? null;
+}
+
+export async function insertSession(
+  database: Queryable,
+  tokenHash: Buffer,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    'INSERT INTO sessions (token_hash, user_id, created_at) VALUES ($1, $2, $3)',
+    [tokenHash, userId, now],
+  );
+}
+
+export async function deleteSession(
+  database: Queryable,
+  tokenHash: Buffer,
+): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [
+    tokenHash,
+  ]);
 }
