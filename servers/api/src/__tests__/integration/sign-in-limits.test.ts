@@ -1,0 +1,75 @@
+import { countBy, range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { createSignInApp } from '../helpers/account-requests';
+import { setUpDatabase } from '../helpers/test-database';
+
+const EMAIL = 'ada@cityvane.test';
+const { database } = await setUpDatabase();
+
+async function countStatuses(requestCount, sendRequest) {
+  const responses = await Promise.all(range(requestCount).map(sendRequest));
+  return countBy(responses, response => response.statusCode);
+}
+
+test('an address gets five codes across two app instances and any number of clients', async () => {
+  const instances = [
+    await createSignInApp({ database }),
+    await createSignInApp({ database }),
+  ];
+
+  const statusCounts = await countStatuses(12, index =>
+    instances[index % 2].requestCode(EMAIL, `192.0.2.${index}`),
+  );
+
+  expect(statusCounts).toEqual({ 200: 5, 429: 7 });
+});
+
+test('a client gets 300 codes across two app instances and one IPv6 network', async () => {
+  const instances = [
+    await createSignInApp({ database }),
+    await createSignInApp({ database }),
+  ];
+  const statusCodes = [];
+
+  for (const index of range(301)) {
+    const response = await instances[index % 2].requestCode(
+      `user${index}@cityvane.test`,
+      `2001:db8::${index}`,
+    );
+    statusCodes.push(response.statusCode);
+  }
+
+  expect(countBy(statusCodes, String)).toEqual({ 200: 300, 429: 1 });
+});
+
+test('a refusal states when the window ends', async () => {
+  const { clock, requestCode } = await createSignInApp({ database });
+  await countStatuses(5, () => requestCode(EMAIL));
+  clock.setCurrentTime('2027-02-03T11:05:00Z');
+
+  const response = await requestCode(EMAIL);
+
+  expect(response.json().error.code).toBe('too_many_requests');
+  expect(response.headers['retry-after']).toBe('600');
+});
+
+test('an address gets five codes in each window and twenty in a day', async () => {
+  const { clock, mailer, requestCode } = await createSignInApp({ database });
+
+  for (const hour of range(11, 17)) {
+    clock.setCurrentTime(`2027-02-03T${hour}:00:00Z`);
+    await countStatuses(7, () => requestCode(EMAIL));
+  }
+
+  expect(mailer.sendMail).toHaveBeenCalledTimes(20);
+});
+
+test("a sign-in resets the address's limits", async () => {
+  const { requestCode, signIn } = await createSignInApp({ database });
+  await countStatuses(4, () => requestCode(EMAIL));
+  await signIn(EMAIL);
+
+  const response = await requestCode(EMAIL);
+
+  expect(response.statusCode).toBe(200);
+});

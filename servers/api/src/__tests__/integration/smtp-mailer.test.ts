@@ -1,0 +1,121 @@
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+import { createSmtpMailer } from '../../adapters/smtp-mailer.adapter';
+import { isConnectionError } from '../../db/connection-error';
+import { createLogger } from '../../utils/logger.utils';
+import { createSignInApp, extractCode } from '../helpers/account-requests';
+import { TEST_ENVIRONMENT } from '../helpers/test-app';
+import { setUpDatabase } from '../helpers/test-database';
+
+const EMAIL = 'ada@cityvane.test';
+const MESSAGE = { to: EMAIL, subject: 'Subject', text: 'Text' };
+const { database } = await setUpDatabase();
+
+async function startSmtpServer(handlers = {}) {
+  const messages = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    async onData(stream, { envelope }, callback) {
+      messages.push({ envelope, content: await text(stream) });
+      callback();
+    },
+    ...handlers,
+  });
+  await new Promise(resolve => smtpServer.listen(0, '127.0.0.1', resolve));
+  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
+  const mailer = createSmtpMailer({
+    SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+    MAIL_FROM: TEST_ENVIRONMENT.MAIL_FROM,
+  });
+  return { mailer, messages };
+}
+
+function rejectRecipient({ address }, _session, callback) {
+  callback(new Error(`<${address}>: mailbox unavailable`));
+}
+
+test('a code that arrives over SMTP signs the user in', async () => {
+  const { mailer, messages } = await startSmtpServer();
+  const { requestCode, verifyCode } = await createSignInApp({
+    database,
+    mailer,
+  });
+  await requestCode(EMAIL);
+
+  const response = await verifyCode(EMAIL, extractCode(messages[0].content));
+
+  expect(response.json().data.account.email).toBe(EMAIL);
+});
+
+test('the envelope goes from MAIL_FROM to the one recipient', async () => {
+  const { mailer, messages } = await startSmtpServer();
+
+  await mailer.sendMail({ ...MESSAGE, to: "o'neil+city@cityvane.test" });
+
+  expect(messages[0].envelope).toMatchObject({
+    mailFrom: { address: 'hello@cityvane.test' },
+    rcptTo: [{ address: "o'neil+city@cityvane.test" }],
+  });
+});
+
+test('a long List-Unsubscribe URL arrives unbroken', async () => {
+  const { mailer, messages } = await startSmtpServer();
+  const headerValue = `<https://api.cityvane.test/unsubscribe/${'a'.repeat(101)}>`;
+
+  await mailer.sendMail({
+    ...MESSAGE,
+    headers: { 'List-Unsubscribe': headerValue },
+  });
+
+  expect(messages[0].content).toContain(headerValue);
+});
+
+test('a refused recipient gets 503 mail_unavailable', async () => {
+  const { mailer } = await startSmtpServer({ onRcptTo: rejectRecipient });
+  const logger = createLogger('silent');
+  const { requestCode } = await createSignInApp({ database, mailer, logger });
+
+  const response = await requestCode(EMAIL);
+
+  expect([response.statusCode, response.json().error.code]).toEqual([
+    503,
+    'mail_unavailable',
+  ]);
+});
+
+test('the log has the reply code of a refusal but not the address that it quotes', async () => {
+  const { mailer } = await startSmtpServer({ onRcptTo: rejectRecipient });
+  const logLines = [];
+  const logger = createLogger('debug', { write: line => logLines.push(line) });
+  const { requestCode } = await createSignInApp({ database, mailer, logger });
+
+  await requestCode(EMAIL);
+
+  expect(logLines.join()).toContain('reply 550');
+  expect(logLines.join()).not.toContain(EMAIL);
+});
+
+test('a server that never greets causes a timeout that is not a database error', async () => {
+  const { mailer } = await startSmtpServer({ onConnect: () => {} });
+
+  const error = await mailer.sendMail(MESSAGE).catch(error => error);
+
+  expect(error.message).toContain('ETIMEDOUT');
+  expect(isConnectionError(error)).toBe(false);
+});
+
+test('a failed resend leaves the previous code valid', async () => {
+  const logger = createLogger('silent');
+  const { mailer, receiveCode, requestCode, verifyCode } =
+    await createSignInApp({ database, logger });
+  const code = await receiveCode(EMAIL);
+  mailer.sendMail.mockRejectedValueOnce(new Error('refused'));
+  await requestCode(EMAIL);
+
+  const response = await verifyCode(EMAIL, code);
+
+  expect(response.statusCode).toBe(200);
+});
