@@ -6,7 +6,7 @@ import { parseCsvEvents } from './event-csv.parser';
 import { parseICalendar, unfoldBytes } from './icalendar.parser';
 import { parseJsonLdEvents } from './json-ld.parser';
 
-export const EVENT_FORMATS = ['ics', 'jsonld', 'csv'] as const;
+const EVENT_FORMATS = ['ics', 'jsonld', 'csv'] as const;
 
 /** Feed URLs often lack an extension, so the content decides. */
 function detectFormat(text: string): (typeof EVENT_FORMATS)[number] {
@@ -18,12 +18,16 @@ function detectFormat(text: string): (typeof EVENT_FORMATS)[number] {
 
 /** Reads an event source in any of EVENT_FORMATS, and expands its recurrences over `range`. */
 export async function parseEventFeed(
-  { filePath, entry, city, readText }: ImportContext<EventSourceEntry>,
+  {
+    filePath,
+    entry,
+    city,
+    readText,
+    decodeText,
+  }: ImportContext<EventSourceEntry>,
   range: TimeRange,
 ): Promise<EventFeed> {
-  const unfoldedText = new TextDecoder(entry.encoding).decode(
-    unfoldBytes(await readFile(filePath)),
-  );
+  const unfoldedText = decodeText(unfoldBytes(await readFile(filePath)));
   if (unfoldedText.trim() === '') {
     throw new Error('the feed is empty');
   }

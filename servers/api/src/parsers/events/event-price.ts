@@ -6,7 +6,7 @@ const PAY_WHAT_YOU_CAN_TEXT = 'Pay what you can';
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d{2,3}){0,2}`;
 const CURRENCY = String.raw`(?:(?:CAD |USD |CA|US|AU|NZ|R)?\p{Currency_Symbol}|EUR|USD|CAD|GBP|CHF|SEK|NOK|DKK|PLN|CZK)`;
 const MONEY = String.raw`(?:${CURRENCY} ?${NUMBER}|${NUMBER} ?(?:${CURRENCY}|euros?|kr|zł|Kč|円))`;
-const AMOUNT = String.raw`(?<amount>(?:${NUMBER} ?[-–] ?)?${MONEY}(?: ?[-–] ?${MONEY}|[-–]${NUMBER})?)`;
+const AMOUNT = String.raw`(?<amount>(?:${NUMBER} ?[-–] ?)?${MONEY}(?: ?(?:[-–]|to|bis) ?${MONEY}|[-–]${NUMBER})?)`;
 
 const ADMISSION = String.raw`(?:tickets?|tix|admission|entry|entrance|cover|eintritt|karten|entrée|tarif|entradas?|ingresso|biglietti|liput|入場料|料金)`;
 const QUALIFIER = String.raw`(?:general|regular|standard|single|individual|advanced?|public|adults?)`;

@@ -1,7 +1,6 @@
 import { isWebUrl } from '@cityvane/shared';
 import { decodeHTMLStrict } from 'entities';
 import { collapseWhitespace, convertHtmlToLines } from '../../utils/html.utils';
-import { normalizeName } from '../../utils/text.utils';
 
 const MAX_INPUT_LENGTH = 20_000;
 const MAX_LINE_LENGTH = 200;
@@ -55,12 +54,13 @@ export function summarizeDescription(
   description: string,
   title: string,
 ): string | null {
-  const normalizedTitle = normalizeName(title);
   const lines = description
     .split('\n')
-    .map(line => line.replace(LINK_PATTERN, '').replace(/ +/g, ' ').trim())
-    .filter(line => !['', normalizedTitle].includes(normalizeName(line)))
-    .filter(line => !PAGE_CONTROL_PATTERN.test(line));
+    .map(line => collapseWhitespace(line.replace(LINK_PATTERN, '')))
+    .filter(
+      line => /[\p{L}\p{N}]/u.test(line) && !PAGE_CONTROL_PATTERN.test(line),
+    )
+    .filter(line => line.toLowerCase() !== title.toLowerCase());
   return truncateAtWord(lines.join('\n'), MAX_SUMMARY_LENGTH) || null;
 }
 

@@ -5,7 +5,7 @@ import ICAL from 'ical.js';
 import { parseIsoTime, type ZoneConverter, type ZonedTime } from './event-time';
 
 /** ical.js adds the separators of a date-time to an empty value too. */
-const EMPTY_TIME_PATTERN = /^[-T:]*$/;
+const EMPTY_VALUE_PATTERN = /^[-T:]*$/;
 
 /** Returns null for an unknown TZID. */
 export type ZoneFinder = (tzid: string) => ZoneConverter | null;
@@ -31,9 +31,11 @@ export function parseComponent(componentText: string): ICAL.Component | null {
   return component;
 }
 
-/** A jCal property is `[name, parameters, type, ...values]`. */
+/** Returns the non-empty values. A jCal property is `[name, parameters, type, ...values]`. */
 export function getValues(property: ICAL.Property): unknown[] {
-  return property.jCal.slice(3);
+  return property.jCal
+    .slice(3)
+    .filter(value => !EMPTY_VALUE_PATTERN.test(String(value)));
 }
 
 export function getTexts(component: ICAL.Component, name: string): string[] {
@@ -79,9 +81,9 @@ export function getTimes(
   name: string,
   zones: CalendarZones,
 ): ZonedTime[] {
-  return component.getAllProperties(name).flatMap(property =>
-    getValues(property)
-      .filter(value => !EMPTY_TIME_PATTERN.test(String(value)))
-      .map(value => parseTimeValue(property, value, zones)),
-  );
+  return component
+    .getAllProperties(name)
+    .flatMap(property =>
+      getValues(property).map(value => parseTimeValue(property, value, zones)),
+    );
 }

@@ -105,14 +105,19 @@ function parseAddedPeriod(
 }
 
 function getDetails(component: ICAL.Component): CalendarEvent['details'] {
-  const [lat = '', lng = ''] = getTexts(component, 'geo');
+  // ical.js reads "48,2" as 48 and other text as 0, so a whole number is not a real coordinate.
+  const [lat = '', lng = ''] = getTexts(component, 'geo').filter(text =>
+    text.includes('.'),
+  );
+  // ical.js does not unescape X- properties.
+  const cost = getText(component, 'x-cost').replace(/\\([,;])/g, '$1');
   return {
     title: toPlainLine(getText(component, 'summary')),
     description: toPlainText(getText(component, 'description')),
     ...parseVenue(getText(component, 'location')),
     coordinates: parseCoordinates(lat, lng),
     categoryNames: getTexts(component, 'categories').map(toPlainLine),
-    priceText: parsePriceField(getText(component, 'x-cost')),
+    priceText: parsePriceField(cost),
     url: parseWebUrl(getText(component, 'url')),
   };
 }

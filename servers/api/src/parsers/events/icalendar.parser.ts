@@ -12,7 +12,7 @@ import { parseCalendarEvent, type CalendarEvent } from './icalendar-event';
 import { expandSeries, isOverride, toFeedEvent } from './icalendar-series';
 import { createZoneFinder } from './icalendar-timezone';
 
-const FOLD_PATTERN = /\r*\n[ \t]/g;
+const FOLD_PATTERN = /(\r{0,2}\n|\r)[ \t]/g;
 
 /** A fold may split a multi-byte character, so it is removed before the bytes are decoded. */
 export function unfoldBytes(bytes: Buffer): Buffer {
