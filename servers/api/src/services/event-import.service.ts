@@ -22,9 +22,8 @@ import {
   findUnlistedReason,
   normalizeAllDayTimes,
 } from './events/event-listing';
-import { locateEvent } from './events/event-location';
+import { locateEvents } from './events/event-location';
 import { mergeEvents } from './events/event-merge';
-import { createVenueIndex } from './events/venue-index';
 
 const RECURRENCE_HORIZON_MS = 400 * DAY_MS;
 
@@ -76,10 +75,8 @@ export async function publishCityEvents(
   if (!city || records.length === 0) {
     return replaceCityEvents(transaction, cityKey, []);
   }
-  const venueIndex = createVenueIndex(
-    await listVenuePlaces(transaction, cityKey),
-  );
-  const events = records.map(record => locateEvent(record, city, venueIndex));
+  const places = await listVenuePlaces(transaction, cityKey);
+  const events = locateEvents(records, city, places);
   await replaceCityEvents(transaction, cityKey, mergeEvents(cityKey, events));
 }
 

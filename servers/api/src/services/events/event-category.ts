@@ -4,6 +4,11 @@ import { normalizeName } from '../../utils/text.utils';
 import { CATEGORY_KEYWORDS } from './event-category.constants';
 import { getVenueKey } from './venue-name';
 
+/** A lesson labelled "Art" or "Dance" is not an exhibition or a performance. */
+const LESSON_TITLE_PATTERN =
+  /\b(workshops?|class|classes|course|lessons?|learn to|camp)\b|kurs\b/;
+const AUDIENCE_CATEGORY_IDS: EventCategoryId[] = ['exhibition', 'theatre'];
+
 function toAlternatives(keywords: string): string {
   return keywords.split(',').map(normalizeName).join('|');
 }
@@ -37,8 +42,15 @@ export function categorizeEvent(
   const topicLabels = labels.filter(label => getVenueKey(label) !== venueKey);
   const title = ` ${normalizeName(event.title)} `.replace(` ${venueKey} `, ' ');
 
-  const labelMatches = CATEGORY_PATTERNS.filter(({ labelPattern }) =>
-    topicLabels.some(label => labelPattern.test(label)),
+  const isLesson = LESSON_TITLE_PATTERN.test(title);
+  const labelMatches = CATEGORY_PATTERNS.filter(
+    ({ categoryId, titlePattern, labelPattern }) => {
+      const pattern =
+        isLesson && AUDIENCE_CATEGORY_IDS.includes(categoryId)
+          ? titlePattern
+          : labelPattern;
+      return topicLabels.some(label => pattern.test(label));
+    },
   );
   const candidates = labelMatches.length > 0 ? labelMatches : CATEGORY_PATTERNS;
   const match =

@@ -8,12 +8,13 @@ const CANCELLED =
 
 /** Many calendars mark a cancellation only in the title: "CANCELLED: Gala", "Gala (postponed)". */
 const CANCELLED_TITLE_PATTERN = new RegExp(
-  String.raw`^[\s*([【]*(${CANCELLED})\s*($|[-–—:!*|)\]】])|[-–—:*|([【]\s*(${CANCELLED})[\s!*)\]】]*$`,
+  String.raw`(^|[-–—:*|([【] ?)(${CANCELLED})( ?($|[-–—:!*|)\]】])| (to|until|due) )`,
   'i',
 );
 
+/** "CLOSED - Happy holidays" and "Bar closed for repairs", but not "Behind Closed Doors". */
 const CLOSURE_TITLE_PATTERN =
-  /^[\s*]*(we are |we['’]re )?(closed|geschlossen|fermé|cerrado|suljettu|休館日?)(\s*($|[–—:!*(])| (-|for|today|until|due)( |$))/i;
+  /^[ *]*(closed|geschlossen|fermé|cerrado|suljettu|休館日?)( ?($|[–—:!*(])| -)|\bclosed (for|from|today|until|due)\b|\bclosing early\b/i;
 
 const ONLINE_VENUE_PATTERN =
   /^(https?:\/\/\S+|((via|on) )?(online|virtual|zoom|webinar|live ?stream|google meet|microsoft teams|オンライン)( (event|only|meeting|class|via \w+|\(.*\)))?)$/i;

@@ -1,10 +1,21 @@
 import { getDistanceM } from '@cityvane/shared';
+import { memoize } from 'es-toolkit';
 import type { City } from '../../types/city.types';
-import type { PublishedEvent, SourceEvent } from '../../types/event.types';
-import { findVenue, SITE_RADIUS_M, type VenueIndex } from './venue-index';
+import type {
+  PublishedEvent,
+  SourceEvent,
+  VenuePlace,
+} from '../../types/event.types';
+import { createVenueIndex, type VenueIndex } from './venue-index';
+import { findVenue, SITE_RADIUS_M } from './venue-match';
 import { getVenueKey, isRoomName } from './venue-name';
 
 export type LocatedEvent = Omit<PublishedEvent, 'id'>;
+
+type EventLocation = Pick<
+  LocatedEvent,
+  'venueName' | 'address' | 'lat' | 'lng' | 'isLocationExact'
+>;
 
 /** True for a location that names only the city or a region, such as "Toronto, ON" or "ON". */
 function namesOnlyArea(
@@ -42,11 +53,11 @@ function findSourceVenue({
 }
 
 /** Coordinates come from the feed, else the place index, the source's venue, or the city centre. */
-export function locateEvent(
+function resolveLocation(
   sourceEvent: SourceEvent,
   city: City,
   index: VenueIndex,
-): LocatedEvent {
+): EventLocation {
   const event = namesOnlyArea(sourceEvent, city)
     ? { ...sourceEvent, venueName: '', address: null }
     : sourceEvent;
@@ -55,10 +66,26 @@ export function locateEvent(
     event.coordinates ?? findVenue(index, event) ?? sourceVenue;
   const { lat, lng } = exactPoint ?? city;
   return {
-    ...event,
     venueName: event.venueName || (sourceVenue?.name ?? ''),
+    address: event.address,
     lat,
     lng,
     isLocationExact: exactPoint !== null,
   };
+}
+
+export function locateEvents(
+  events: SourceEvent[],
+  city: City,
+  places: VenuePlace[],
+): LocatedEvent[] {
+  const index = createVenueIndex(places);
+  const getLocation = memoize(
+    (event: SourceEvent) => resolveLocation(event, city, index),
+    {
+      getCacheKey: ({ venueName, address, coordinates, sourceVenue }) =>
+        JSON.stringify([venueName, address, coordinates, sourceVenue]),
+    },
+  );
+  return events.map(event => ({ ...event, ...getLocation(event) }));
 }

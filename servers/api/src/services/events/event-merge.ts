@@ -1,35 +1,48 @@
 import { createHash } from 'node:crypto';
 import { getDistanceM } from '@cityvane/shared';
-import { groupBy } from 'es-toolkit';
+import { groupBy, intersection } from 'es-toolkit';
 import type { PublishedEvent } from '../../types/event.types';
 import { normalizeName } from '../../utils/text.utils';
 import type { LocatedEvent } from './event-location';
 import { findStreetAddresses } from './street-address';
-import { SITE_RADIUS_M } from './venue-index';
-import { getVenueKey } from './venue-name';
+import { SITE_RADIUS_M } from './venue-match';
+import { getDistinctiveWords, getVenueKey } from './venue-name';
 
 const EVENT_ID_LENGTH = 20;
 
 /** Two feeds can give one large venue, such as a park, points this far apart. */
 const NAMED_VENUE_RADIUS_M = 500;
 
-function getStreet(event: LocatedEvent): string | undefined {
+/** Unrelated names, such as a hall's and its building's, are one venue only at one point. */
+const BUILDING_RADIUS_M = 5;
+
+function getAddressKey(event: LocatedEvent): string | undefined {
   const [address] = findStreetAddresses(event.address ?? '');
   return address && `${address.streetKey} ${address.houseNumber}`;
 }
 
-/** Equal names at different addresses are a chain's branches. */
 function isSameVenue(first: LocatedEvent, second: LocatedEvent): boolean {
-  const hasSameName =
-    getVenueKey(first.venueName) === getVenueKey(second.venueName);
-  if (first.isLocationExact && second.isLocationExact) {
-    return (
-      getDistanceM(first, second) <=
-      (hasSameName ? NAMED_VENUE_RADIUS_M : SITE_RADIUS_M)
-    );
+  const firstKey = getVenueKey(first.venueName);
+  const secondKey = getVenueKey(second.venueName);
+  // Equal names at different addresses are a chain's branches.
+  const addressCount = new Set(
+    [first, second].map(getAddressKey).filter(Boolean),
+  ).size;
+  const hasSameDescription = firstKey === secondKey && addressCount < 2;
+  if (!first.isLocationExact || !second.isLocationExact) {
+    return hasSameDescription;
   }
-  const streets = new Set([first, second].map(getStreet).filter(Boolean));
-  return hasSameName && streets.size < 2;
+  const distanceM = getDistanceM(first, second);
+  if (hasSameDescription) {
+    return distanceM <= NAMED_VENUE_RADIUS_M;
+  }
+  const sharedWords = intersection(
+    getDistinctiveWords(firstKey),
+    getDistinctiveWords(secondKey),
+  );
+  return (
+    distanceM <= (sharedWords.length > 0 ? SITE_RADIUS_M : BUILDING_RADIUS_M)
+  );
 }
 
 /** Keeps `event`, and takes from `duplicate` what it lacks. */

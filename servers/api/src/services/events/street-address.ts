@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { normalizeName } from '../../utils/text.utils';
 
 export interface StreetAddress {
@@ -53,12 +54,22 @@ export function getStreetKey(street: string): string {
     .replace('strasse', 'str');
 }
 
+/** A number alone belongs to either adjacent part: "Via Roma, 12" or "12, rue de Rivoli". */
+function splitLocation(location: string): string[] {
+  const parts = location.split(',').map(part => part.trim());
+  return parts.flatMap((part, index) =>
+    /^\d+[a-z]?$/i.test(part)
+      ? compact([parts[index - 1], parts[index + 1]]).map(
+          street => `${part} ${street}`,
+        )
+      : [part],
+  );
+}
+
 /** Returns each comma-separated part of `location` that has the form of a street address. */
 export function findStreetAddresses(location: string): StreetAddress[] {
-  // Italian and Spanish addresses have a comma before the number.
-  const parts = location.replace(/, (\d+[a-z]?)(?=,|$)/i, ' $1').split(',');
-  return parts.flatMap(part => {
-    const text = part.trim().replace(UNIT_SUFFIX_PATTERN, '');
+  return splitLocation(location).flatMap(part => {
+    const text = part.replace(UNIT_SUFFIX_PATTERN, '');
     const { street, houseNumber } =
       ADDRESS_PATTERNS.map(pattern => pattern.exec(text)?.groups).find(
         Boolean,

@@ -3,7 +3,7 @@ import { normalizeName } from '../../utils/text.utils';
 const ROOM_WORDS =
   'main|upper|lower|back|front|small|large|grosser|kleiner|\\d+(st|nd|rd|th)?|[a-d]|room|hall|stage|studio|floor|lobby|foyer|auditorium|upstairs|downstairs|basement|patio|terrace|courtyard|rooftop|saal|raum|salle|sala';
 const VENUE_TYPE_WORDS =
-  'bar|pub|cafe|cafeteria|restaurant|bakery|park|garden|playground|library|museum|gallery|theatre|cinema|market|supermarket|church|community|centre|public|art|kino|bibliothek|kirjasto';
+  'bar|pub|tavern|brewery|club|lounge|cafe|cafeteria|restaurant|bakery|park|garden|playground|library|museum|gallery|theatre|cinema|market|supermarket|church|community|centre|public|art|kino|bibliothek|kirjasto';
 
 const ROOM_WORD_PATTERN = new RegExp(`^(${ROOM_WORDS})$`);
 const GENERIC_WORD_PATTERN = new RegExp(
@@ -28,7 +28,9 @@ export function isRoomName(venueKey: string): boolean {
   return venueKey.split(' ').every(word => ROOM_WORD_PATTERN.test(word));
 }
 
-/** True for a name that identifies no venue without an address, such as "Library". */
-export function isGenericName(venueKey: string): boolean {
-  return venueKey.split(' ').every(word => GENERIC_WORD_PATTERN.test(word));
+/** Omits words such as "bar" and "hall". A generic name, such as "Library", has none left. */
+export function getDistinctiveWords(venueKey: string): string[] {
+  return venueKey
+    .split(' ')
+    .filter(word => word && !GENERIC_WORD_PATTERN.test(word));
 }
