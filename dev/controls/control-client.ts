@@ -1,7 +1,7 @@
 import type { PlanId, PurchaseReceipt, PushPayload } from '@cityvane/shared';
 import type { TestLoginName } from '../fixtures/test-logins';
-import type { Controls } from './control.schema';
-import type { DevStatus, SystemAction } from './control.types';
+import type { Controls, SystemAction } from './control.schema';
+import type { DevStatus } from './control.types';
 
 /** Calls the dev server's /dev routes. It uses only `fetch`, so it also runs on a phone. */
 export interface ControlClient {
@@ -15,7 +15,7 @@ export interface ControlClient {
   createSession(login: TestLoginName): Promise<string>;
   createPurchase(plan: PlanId): Promise<PurchaseReceipt>;
   findRestorablePurchase(): Promise<PurchaseReceipt | null>;
-  runWeeklyJob(): Promise<void>;
+  runWeeklyJob(): Promise<{ sentCount: number }>;
   openNotification(payload: PushPayload): Promise<void>;
   dequeueOpenedNotifications(): Promise<PushPayload[]>;
   recordSystemAction(action: SystemAction): Promise<void>;

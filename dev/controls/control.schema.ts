@@ -5,10 +5,13 @@ const PermissionStatusSchema = StringEnum([
   'undetermined',
   'granted',
   'denied',
-]);
+] as const);
 
-const ResponseModeSchema = StringEnum(['normal', 'empty', 'unavailable']);
-export type ResponseMode = Static<typeof ResponseModeSchema>;
+const ResponseModeSchema = StringEnum([
+  'normal',
+  'empty',
+  'unavailable',
+] as const);
 
 /** The settings of every stand-in. The dev server holds them for the preview, a phone and tests. */
 export const ControlsSchema = Type.Object({
@@ -16,8 +19,8 @@ export const ControlsSchema = Type.Object({
   locationPermission: PermissionStatusSchema,
   notificationsPermission: PermissionStatusSchema,
   /** The user's answer when the app requests an undetermined permission. */
-  permissionAnswer: StringEnum(['granted', 'denied']),
-  network: StringEnum(['online', 'slow', 'timeout', 'offline']),
+  permissionAnswer: StringEnum(['granted', 'denied'] as const),
+  network: StringEnum(['online', 'slow', 'timeout', 'offline'] as const),
   weather: StringEnum([
     'forecast',
     'clear',
@@ -28,10 +31,27 @@ export const ControlsSchema = Type.Object({
     'rainSoon',
     'drySoon',
     'unavailable',
-  ]),
+  ] as const),
   placesResponse: ResponseModeSchema,
   eventsResponse: ResponseModeSchema,
   guideResponse: ResponseModeSchema,
-  billingOutcome: StringEnum(['success', 'cancel', 'failure', 'unconfirmed']),
+  billingOutcome: StringEnum([
+    'success',
+    'cancel',
+    'failure',
+    'unconfirmed',
+  ] as const),
 });
 export type Controls = Static<typeof ControlsSchema>;
+
+/** A request from the app to the phone's system, which a browser cannot carry out. */
+export const SystemActionSchema = Type.Object({
+  name: StringEnum([
+    'openUrl',
+    'shareText',
+    'addCalendarEntry',
+    'openSettings',
+  ] as const),
+  detail: Type.String(),
+});
+export type SystemAction = Static<typeof SystemActionSchema>;

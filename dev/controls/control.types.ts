@@ -1,16 +1,10 @@
 import type { CoveredCity, PushPayload } from '@cityvane/shared';
-import type { Controls } from './control.schema';
+import type { Controls, SystemAction } from './control.schema';
 
-export interface SentMail {
+interface SentMail {
   to: string;
   subject: string;
   text: string;
-}
-
-/** A request from the app to the phone's system, which a browser cannot carry out. */
-export interface SystemAction {
-  name: 'openUrl' | 'shareText' | 'addCalendarEntry' | 'openSettings';
-  detail: string;
 }
 
 /** What the stand-ins were set to and what they recorded. Lists are oldest first. */
@@ -24,7 +18,8 @@ export interface StandInState {
 }
 
 export interface DevStatus extends StandInState {
-  /** The dev clock's time minus the real time. */
+  currentTime: string;
+  /** `currentTime` minus the real time. */
   clockOffsetMs: number;
   cities: (CoveredCity & { timezone: string })[];
 }
