@@ -1,0 +1,23 @@
+import { QUERY_CACHE_KEY } from '@cityvane/mobile/src/services/query-client';
+
+export const APP_FRAME_ID = 'app-frame';
+
+function getAppWindow(): Window | null | undefined {
+  return document.querySelector<HTMLIFrameElement>(`#${APP_FRAME_ID}`)
+    ?.contentWindow;
+}
+
+export function restartApp(): void {
+  getAppWindow()?.location.reload();
+}
+
+/** Also drops the app's cached responses, which would otherwise count as fresh. */
+export function restartAppWithoutCache(): void {
+  localStorage.removeItem(QUERY_CACHE_KEY);
+  restartApp();
+}
+
+/** react-native-web reports `visibilitychange` as the AppState `active`. */
+export function resumeApp(): void {
+  getAppWindow()?.document.dispatchEvent(new Event('visibilitychange'));
+}
