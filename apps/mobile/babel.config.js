@@ -2,7 +2,9 @@
 function assertHttpsApiBaseUrl() {
   const apiBaseUrl = process.env.API_BASE_URL ?? '';
   if (!apiBaseUrl.startsWith('https://') || !URL.canParse(apiBaseUrl)) {
-    throw new Error(`API_BASE_URL must be an https URL in a release build, but is "${apiBaseUrl}".`);
+    throw new Error(
+      `API_BASE_URL must be an https URL in a release build, but is "${apiBaseUrl}".`,
+    );
   }
 }
 
@@ -12,6 +14,11 @@ module.exports = api => {
   }
   return {
     presets: ['module:@react-native/babel-preset'],
-    plugins: [['transform-inline-environment-variables', { include: ['API_BASE_URL', 'GOOGLE_MAPS_API_KEY'] }]],
+    plugins: [
+      [
+        'transform-inline-environment-variables',
+        { include: ['API_BASE_URL', 'GOOGLE_MAPS_API_KEY'] },
+      ],
+    ],
   };
 };
