@@ -1,0 +1,59 @@
+import { findSubscription } from '@cityvane/api/src/db/repositories/subscription.repository';
+import { upsertUser } from '@cityvane/api/src/db/repositories/user.repository';
+import { refreshSchedules } from '@cityvane/api/src/services/schedule.service';
+import { submitReceipt } from '@cityvane/api/src/services/subscription.service';
+import { insertPurchase, type Purchase } from '../database/purchase.repository';
+import {
+  getTestLoginEmail,
+  TEST_LOGIN_NAMES,
+  type TestLoginName,
+} from '../fixtures/test-logins';
+import { syncSampleCities } from '../sample-content/sample-sync';
+import type { DevDependencies } from './dev-dependencies';
+
+const PURCHASE_TIME = new Date('2024-03-15T12:00:00Z');
+
+const TEST_LOGIN_PURCHASES: Record<TestLoginName, Purchase | null> = {
+  free: null,
+  premium: { plan: 'monthly', purchasedAt: PURCHASE_TIME, cancelledAt: null },
+  expired: {
+    plan: 'monthly',
+    purchasedAt: PURCHASE_TIME,
+    cancelledAt: PURCHASE_TIME,
+  },
+};
+
+/** Creates the account if it is missing, and returns its user id. An existing one keeps its state. */
+export async function seedTestLogin(
+  dependencies: DevDependencies,
+  login: TestLoginName,
+): Promise<string> {
+  const { database, clock } = dependencies;
+  const userId = await upsertUser(
+    database,
+    getTestLoginEmail(login),
+    clock.getCurrentTime(),
+  );
+  const purchase = TEST_LOGIN_PURCHASES[login];
+  if (purchase && !(await findSubscription(database, userId))) {
+    const receipt = await insertPurchase(database, 'testLogin', purchase);
+    await submitReceipt(dependencies, userId, receipt);
+  }
+  return userId;
+}
+
+export async function seedTestLogins(
+  dependencies: DevDependencies,
+): Promise<void> {
+  for (const login of TEST_LOGIN_NAMES) {
+    await seedTestLogin(dependencies, login);
+  }
+}
+
+/** Brings the sample cities, and the opening hours of every city, to the clock's date. */
+export async function seedContent(
+  dependencies: DevDependencies,
+): Promise<void> {
+  await syncSampleCities(dependencies, dependencies.sampleDirectory);
+  await refreshSchedules(dependencies);
+}
