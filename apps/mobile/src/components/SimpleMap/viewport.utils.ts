@@ -1,0 +1,131 @@
+import { EARTH_RADIUS_M, toRadians, type Coordinates } from '@cityvane/shared';
+import { geoMercator } from 'd3-geo';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 11;
+
+const WORLD_SIZE_AT_ZOOM_0 = 256;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Viewport {
+  /** The world point at the view's top left corner. */
+  origin: Point;
+  zoom: number;
+}
+
+/** Projects to world points, whose x and y run from 0 to 1. */
+export const WORLD_PROJECTION = geoMercator()
+  .scale(1 / (2 * Math.PI))
+  .translate([0.5, 0.5]);
+
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+function clampToWorld({ x, y }: Point): Point {
+  return { x: clampNumber(x, 0, 1), y: clampNumber(y, 0, 1) };
+}
+
+/** Returns the world's width and height in screen points. */
+export function getWorldSize(zoom: number): number {
+  return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+}
+
+export function getMetresPerPoint(zoom: number, lat: number): number {
+  return (
+    (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(lat))) /
+    getWorldSize(zoom)
+  );
+}
+
+function projectCoordinates({ lat, lng }: Coordinates): Point {
+  const [x, y] = WORLD_PROJECTION([lng, lat]) ?? [0, 0];
+  return clampToWorld({ x, y });
+}
+
+function toWorldPoint({ origin, zoom }: Viewport, screenPoint: Point): Point {
+  const worldSize = getWorldSize(zoom);
+  return {
+    x: origin.x + screenPoint.x / worldSize,
+    y: origin.y + screenPoint.y / worldSize,
+  };
+}
+
+export function toScreenPoint(
+  { origin, zoom }: Viewport,
+  coordinates: Coordinates,
+): Point {
+  const { x, y } = projectCoordinates(coordinates);
+  const worldSize = getWorldSize(zoom);
+  return { x: (x - origin.x) * worldSize, y: (y - origin.y) * worldSize };
+}
+
+/** A `screenPoint` beyond the world's edge gives the nearest coordinates on the edge. */
+export function toCoordinates(
+  viewport: Viewport,
+  screenPoint: Point,
+): Coordinates {
+  const { x, y } = clampToWorld(toWorldPoint(viewport, screenPoint));
+  const [lng, lat] = WORLD_PROJECTION.invert?.([x, y]) ?? [0, 0];
+  return { lat, lng };
+}
+
+function alignViewport(
+  worldPoint: Point,
+  screenPoint: Point,
+  requestedZoom: number,
+): Viewport {
+  const zoom = clampNumber(requestedZoom, MIN_ZOOM, MAX_ZOOM);
+  const worldSize = getWorldSize(zoom);
+  return {
+    origin: {
+      x: worldPoint.x - screenPoint.x / worldSize,
+      y: worldPoint.y - screenPoint.y / worldSize,
+    },
+    zoom,
+  };
+}
+
+/** Returns the viewport that shows `coordinates` at `screenPoint`. */
+export function createViewport(
+  coordinates: Coordinates,
+  screenPoint: Point,
+  zoom: number,
+): Viewport {
+  return alignViewport(projectCoordinates(coordinates), screenPoint, zoom);
+}
+
+/** Magnifies by `factor` and keeps the world point at `focalPoint` in place. */
+export function scaleViewport(
+  viewport: Viewport,
+  factor: number,
+  focalPoint: Point,
+): Viewport {
+  return alignViewport(
+    toWorldPoint(viewport, focalPoint),
+    focalPoint,
+    viewport.zoom + Math.log2(factor),
+  );
+}
+
+/** Moves the content by `offset`, at most until the world's edge reaches `screenCenter`. */
+export function panViewport(
+  viewport: Viewport,
+  offset: Point,
+  screenCenter: Point,
+): Viewport {
+  const worldCenter = toWorldPoint(viewport, {
+    x: screenCenter.x - offset.x,
+    y: screenCenter.y - offset.y,
+  });
+  return alignViewport(clampToWorld(worldCenter), screenCenter, viewport.zoom);
+}
