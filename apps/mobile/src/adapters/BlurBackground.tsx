@@ -1,0 +1,17 @@
+import { BlurView } from '@react-native-community/blur';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppTheme } from '../contexts/ThemeContext';
+
+export function BlurBackground(): ReactElement {
+  const { colorScheme, colors } = useAppTheme();
+  return (
+    <BlurView
+      style={StyleSheet.absoluteFill}
+      blurType={
+        colorScheme === 'dark' ? 'chromeMaterialDark' : 'chromeMaterialLight'
+      }
+      reducedTransparencyFallbackColor={colors.background}
+    />
+  );
+}
