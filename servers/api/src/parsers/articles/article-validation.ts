@@ -1,11 +1,37 @@
-/** MediaWiki's own page size limit is 2 MiB; the longest city articles have a fifth of that. */
+// Each limit is a multiple of what real articles reach. Parsing time grows faster than the input.
 const MAX_ARTICLE_LENGTH = 1_000_000;
+const MAX_LINE_LENGTH = 30_000;
+const MAX_TEMPLATE_DEPTH = 50;
 const DELIMITER_PAIRS = [
   ['{{', '}}'],
   ['[[', ']]'],
   ['<!--', '-->'],
   ['\n{|', '\n|}'],
 ] as const;
+
+function getTemplateDepth(wikitext: string): number {
+  let depth = 0;
+  let maxDepth = 0;
+  for (const [delimiter] of wikitext.matchAll(/\{\{|\}\}/g)) {
+    depth = Math.max(0, depth + (delimiter === '{{' ? 1 : -1));
+    maxDepth = Math.max(maxDepth, depth);
+  }
+  return maxDepth;
+}
+
+function assertWithinLimits(wikitext: string): void {
+  if (wikitext.length > MAX_ARTICLE_LENGTH) {
+    throw new Error(`The article exceeds ${MAX_ARTICLE_LENGTH} characters`);
+  }
+  if (wikitext.split('\n').some(line => line.length > MAX_LINE_LENGTH)) {
+    throw new Error(
+      `The article has a line of over ${MAX_LINE_LENGTH} characters`,
+    );
+  }
+  if (getTemplateDepth(wikitext) > MAX_TEMPLATE_DEPTH) {
+    throw new Error(`The article nests over ${MAX_TEMPLATE_DEPTH} templates`);
+  }
+}
 
 /** Wikitext has no end marker, so only a cut inside a construct or a sentence shows. */
 function describeTruncation(wikitext: string): string | null {
@@ -30,11 +56,6 @@ export function assertCompleteWikitext(source: string): void {
   if (wikitext === '') {
     throw new Error('The article is empty');
   }
-  if (wikitext.length > MAX_ARTICLE_LENGTH) {
-    throw new Error(
-      `The article has ${wikitext.length} characters; the limit is ${MAX_ARTICLE_LENGTH}`,
-    );
-  }
   if (/^(<(!doctype|\?xml|html|head|body|mediawiki)|\{\s*")/i.test(wikitext)) {
     throw new Error(
       'The article is HTML, XML or JSON, not wikitext; a wiki serves wikitext with ?action=raw',
@@ -46,6 +67,7 @@ export function assertCompleteWikitext(source: string): void {
       `The article is a redirect to "${redirect[1]}"; use that page as the source`,
     );
   }
+  assertWithinLimits(wikitext);
   const truncation = describeTruncation(wikitext);
   if (truncation) {
     throw new Error(`The article is truncated: ${truncation}`);

@@ -38,6 +38,7 @@ function parseSidebar(template: wtf.Template, headings: string[]): Passage[] {
       ...parseParagraph(paragraph, headings),
       kind: 'sidebar',
       title: cleanText(title.text()),
+      hasLeadingTitle: true,
     }));
 }
 

@@ -2,12 +2,16 @@ import wtf from 'wtf_wikipedia';
 import { convertHtmlToText } from '../../utils/html.utils';
 import { MISSING_TEXT_MARKER } from './wikitext-templates';
 
-const PARENTHETICAL = / ?\([^()]*\)/g;
-/** Pronunciations, translations, cross-references and the remains of templates. */
-const UNWANTED_PARENTHETICAL = new RegExp(
-  `${MISSING_TEXT_MARKER}|pronounc|pronunc|\\b(IPA|listen|see|above|below|pictured)\\b|[ˈˌː]|^ ?\\([\\s,;:)]|[\\s,;:]\\)$`,
-  'i',
-);
+/** Longer than a real paragraph. wtf_wikipedia's splitter takes quadratic time. */
+const MAX_PASSAGE_LENGTH = 5000;
+
+const PARENTHETICAL = / ?\(([^()]*)\)/g;
+const OMITTED_PARENTHETICALS = Object.values({
+  missingText: new RegExp(`${MISSING_TEXT_MARKER}|^(?:[ ,;:]|$)|[ ,;:]$|, ?,`),
+  pronunciation: /pronounc|pronunc|\b(?:IPA|listen)\b|[ˈˌː]/i,
+  pageReference: /^see\b|\b(?:pictured|(?:above|below)$)/i,
+  otherScript: /(?!\p{Script=Latin})\p{L}/u,
+});
 /** A template between sentences, such as a banner or a maintenance tag, leaves no gap. */
 const MARKER_BETWEEN_SENTENCES = new RegExp(
   `(?<=[.!?]["”]?)${MISSING_TEXT_MARKER}+|(?<=^|[.!?] )(?:${MISSING_TEXT_MARKER} ?)+(?=\\p{Lu}|$)`,
@@ -18,8 +22,10 @@ const REFERENCE_MARK = /\[(?:\d+|[a-z]|note \d+|citation needed)\]/g;
 export function cleanText(text: string): string {
   return convertHtmlToText(text)
     .replace(REFERENCE_MARK, '')
-    .replace(PARENTHETICAL, match =>
-      UNWANTED_PARENTHETICAL.test(match) ? '' : match,
+    .replace(PARENTHETICAL, (match, content: string) =>
+      OMITTED_PARENTHETICALS.some(pattern => pattern.test(content))
+        ? ''
+        : match,
     )
     .replace(MARKER_BETWEEN_SENTENCES, '')
     .replace(/'{2,}|\p{Cf}/gu, '')
@@ -31,7 +37,8 @@ export function cleanText(text: string): string {
 /** Cleans text that has no wiki markup left, and splits it into sentences. */
 export function parseSentences(text: string): string[] {
   const sentences: string[] = [];
-  for (const segment of wtf(cleanText(text)).sentences()) {
+  const plainText = cleanText(text.slice(0, MAX_PASSAGE_LENGTH));
+  for (const segment of wtf(plainText).sentences()) {
     // A lower-case start means that the previous full stop belonged to an abbreviation.
     const isContinuation =
       sentences.length > 0 && /^\p{Ll}/u.test(segment.text());

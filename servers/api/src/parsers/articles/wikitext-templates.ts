@@ -26,7 +26,6 @@ type TemplateRenderer = (
 
 const LISTING_TEMPLATE_NAME =
   /^(see|do|eat|drink|buy|go|sleep|listing|marker|event)$/;
-const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 const RANGE_SEPARATOR = /^(-|–|to|and|or|by|x)/;
 const UNIT_LABELS = new Map(
   Object.entries({
@@ -102,20 +101,20 @@ const renderUnknownTemplate: TemplateRenderer = (
   if (LISTING_TEMPLATE_NAME.test(template)) {
     return formatListing(parameters);
   }
-  const isNumber = /^-?\d/.test(value);
-  if (isNumber && UNIT_LABELS.has(template)) {
-    return `${value} ${UNIT_LABELS.get(template)}`;
-  }
-  if (isNumber && CURRENCY_CODES.has(template.toUpperCase())) {
-    return `${value} ${template.toUpperCase()}`;
-  }
-  return MISSING_TEXT_MARKER;
+  const unitLabel = UNIT_LABELS.get(template);
+  return unitLabel && /^-?\d/.test(value)
+    ? `${value} ${unitLabel}`
+    : MISSING_TEXT_MARKER;
 };
 
 wtf.extend((_models: unknown, templates: Record<string, TemplateRenderer>) => {
   templates.convert = renderConvert;
   templates.cvt = renderConvert;
   templates[SIDEBAR_TEMPLATE_NAME] = collectSidebar;
+  // The library renders {{CZK|80}} as "czk80", and the guide quotes no prices.
+  for (const currencyCode of Intl.supportedValuesOf('currency')) {
+    templates[currencyCode.toLowerCase()] = () => MISSING_TEXT_MARKER;
+  }
 });
 
 export function parseWikitext(wikitext: string): wtf.Document {

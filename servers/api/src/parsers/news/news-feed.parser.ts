@@ -2,9 +2,7 @@ import { isWebUrl } from '@cityvane/shared';
 import { DetectError, parseFeed, type AnyFeed, type AtomFeed } from 'feedsmith';
 import type { Headline } from '../../types/guide.types';
 import type { SkippedRecord } from '../../types/import.types';
-import { convertHtmlToText } from '../../utils/html.utils';
-
-const MAX_TITLE_LENGTH = 300;
+import { toPlainLine } from '../events/event-text';
 
 interface FeedItem {
   title?: string;
@@ -107,14 +105,11 @@ function parseItem(
   index: number,
   baseUrl: string | undefined,
 ): Headline | SkippedRecord {
-  const title = convertHtmlToText(item.title ?? '');
+  const title = toPlainLine(item.title ?? '');
   const url = resolveWebUrl(item.link, baseUrl);
   const label = `item ${index + 1}`;
   if (title === '') {
     return { reason: 'no title', label };
-  }
-  if (title.length > MAX_TITLE_LENGTH) {
-    return { reason: `title exceeds ${MAX_TITLE_LENGTH} characters`, label };
   }
   return url
     ? { title, url, publishedAt: parseDate(item.date) }
