@@ -1,16 +1,33 @@
 import type { GuideSource } from '@cityvane/shared';
-import { groupBy, sortBy, takeWhile, uniqBy } from 'es-toolkit';
+import {
+  dropRightWhile,
+  groupBy,
+  orderBy,
+  takeWhile,
+  uniqBy,
+} from 'es-toolkit';
 import type { Article, Passage, SectionContent } from '../../types/guide.types';
 import { normalizeName } from '../../utils/text.utils';
 import { getTopic, type Topic } from './article-topics';
 import { createGuideItem } from './guide-item';
-import { isCleanText, isQuotable, isSelfContained } from './sentence-rules';
+import {
+  isCleanText,
+  isQuotable,
+  isSelfContained,
+  reportsClosure,
+} from './sentence-rules';
+import { scoreAppeal } from './text-scores';
 
 const MAX_TITLE_LENGTH = 80;
+/** Listings end in notes such as "Great atmosphere." and "Accessible by ferry." */
+const MIN_LAST_SENTENCE_WORD_COUNT = 4;
+/** Writers put what matters most first under a heading. */
+const FIRST_UNDER_HEADING_BONUS = 1;
+const REPEATED_HEADING_PENALTY = 1;
 const TEXT_LENGTHS = {
   paragraph: { min: 40, max: 420 },
   entry: { min: 20, max: 300 },
-  sidebar: { min: 40, max: 420 },
+  sidebar: { min: 40, max: 500 },
 };
 
 /** Consecutive sentences of a passage that can be read without the rest of their article. */
@@ -19,12 +36,21 @@ export interface Excerpt extends Passage {
   credit: GuideSource;
 }
 
+/** Omits a passage about a place that has closed: its opening alone would recommend it. */
 export function listPassages({ passages, credit }: Article): Excerpt[] {
-  return passages.map(passage => ({
-    ...passage,
-    topic: getTopic(passage),
-    credit,
-  }));
+  return passages
+    .map(passage => ({ ...passage, topic: getTopic(passage), credit }))
+    .filter(
+      ({ topic, sentences }) =>
+        topic === 'history' || !sentences.some(reportsClosure),
+    );
+}
+
+function isWeakEnding(sentence: string): boolean {
+  return (
+    sentence.endsWith('?') ||
+    sentence.split(' ').length < MIN_LAST_SENTENCE_WORD_COUNT
+  );
 }
 
 /**
@@ -36,7 +62,7 @@ export function extractOpening(
   isAllowed: (sentence: string) => boolean,
 ): Excerpt[] {
   const { min, max } = TEXT_LENGTHS[passage.kind];
-  const sentences = takeWhile(
+  const quotableSentences = takeWhile(
     passage.sentences,
     (sentence, index) =>
       isQuotable(sentence) &&
@@ -44,28 +70,45 @@ export function extractOpening(
       (index === 0 ||
         passage.sentences.slice(0, index + 1).join(' ').length <= max),
   );
-  if (sentences.at(-1)?.endsWith('?')) {
-    sentences.pop();
-  }
+  const sentences = dropRightWhile(quotableSentences, isWeakEnding);
   const title = passage.title ?? '';
   const isReadable =
     sentences.join(' ').length >= min &&
     title.length <= MAX_TITLE_LENGTH &&
     isCleanText(title) &&
-    (passage.hasLeadingTitle || isSelfContained(sentences[0] ?? ''));
+    isSelfContained(sentences[0] ?? '', passage.hasLeadingTitle);
   return isReadable ? [{ ...passage, sentences }] : [];
 }
 
-/** Takes the first excerpt under each heading, then the second, and keeps the reading order. */
-export function selectAcrossHeadings(
+/** Scores the excerpts under one heading. Each one after the best loses, so headings vary. */
+function scoreHeadingGroup(
+  excerpts: Excerpt[],
+): { excerpt: Excerpt; score: number }[] {
+  const scored = excerpts.map((excerpt, index) => ({
+    excerpt,
+    score:
+      scoreAppeal(
+        [excerpt.title ?? excerpt.headings.at(-1), ...excerpt.sentences].join(
+          ' ',
+        ),
+      ) + (index === 0 ? FIRST_UNDER_HEADING_BONUS : 0),
+  }));
+  return orderBy(scored, ['score'], ['desc']).map(
+    ({ excerpt, score }, rank) => ({
+      excerpt,
+      score: score - rank * REPEATED_HEADING_PENALTY,
+    }),
+  );
+}
+
+/** Selects the `count` most appealing excerpts, and keeps their reading order. */
+export function selectBestExcerpts(
   excerpts: Excerpt[],
   count: number,
 ): Excerpt[] {
-  const groups = groupBy(excerpts, ({ headings }) => `/${headings.join('/')}`);
-  const ranked = Object.values(groups).flatMap(group =>
-    group.map((excerpt, rank) => ({ excerpt, rank })),
-  );
-  const selected = sortBy(ranked, ['rank'])
+  const groups = groupBy(excerpts, ({ headings }) => JSON.stringify(headings));
+  const scored = Object.values(groups).flatMap(scoreHeadingGroup);
+  const selected = orderBy(scored, ['score'], ['desc'])
     .slice(0, count)
     .map(({ excerpt }) => excerpt);
   return excerpts.filter(excerpt => selected.includes(excerpt));

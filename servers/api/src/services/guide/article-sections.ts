@@ -10,31 +10,33 @@ import {
   extractOpening,
   listPassages,
   QuotedTexts,
-  selectAcrossHeadings,
+  selectBestExcerpts,
   type Excerpt,
 } from './article-excerpts';
 import type { Topic } from './article-topics';
 import { selectCuriosities } from './curiosity-section';
 import { MAX_SECTION_ITEM_COUNT } from './guide-item';
-import { containsDate } from './sentence-rules';
+import { containsDate, isCleanText } from './sentence-rules';
 
 /** Up to `count` excerpts on a topic. A section takes its parts in order until it is full. */
 interface SectionPart {
   topic: Topic;
   kind?: Passage['kind'];
   count: number;
+  /** Takes the topic's first excerpts, not its most appealing ones. */
+  isIntroduction?: boolean;
 }
 
 const FOOD_PARTS: SectionPart[] = [
-  { topic: 'eat', kind: 'paragraph', count: 1 },
+  { topic: 'eat', kind: 'paragraph', count: 1, isIntroduction: true },
   { topic: 'eat', kind: 'entry', count: 4 },
-  { topic: 'drink', count: 1 },
+  { topic: 'drink', count: 1, isIntroduction: true },
   { topic: 'eat', kind: 'paragraph', count: 3 },
 ];
 const CULTURE_PARTS: SectionPart[] = [
-  { topic: 'lead', kind: 'paragraph', count: 1 },
-  { topic: 'history', kind: 'paragraph', count: 3 },
+  { topic: 'lead', kind: 'paragraph', count: 1, isIntroduction: true },
   { topic: 'culture', kind: 'paragraph', count: 2 },
+  { topic: 'history', kind: 'paragraph', count: 4 },
 ];
 const THINGS_TO_DO_PARTS: SectionPart[] = [
   { topic: 'see', count: 4 },
@@ -46,9 +48,19 @@ const WEEKEND_PARTS: SectionPart[] = [
   { topic: 'outdoors', count: 3 },
 ];
 
+/** Wikivoyage's main headings are verbs, which read badly as titles. */
+const HEADING_TITLES = new Map([
+  ['Understand', 'Background'],
+  ['See', 'Sights'],
+  ['Do', 'Activities'],
+  ['Eat', 'Eating out'],
+  ['Drink', 'Going out'],
+  ['Go next', 'Further afield'],
+]);
+
 function selectPart(
   articles: Excerpt[][],
-  { topic, kind, count }: SectionPart,
+  { topic, kind, count, isIntroduction }: SectionPart,
   isAllowed: (text: string) => boolean,
 ): Excerpt[] {
   const candidatesByArticle = articles.map(passages =>
@@ -61,22 +73,27 @@ function selectPart(
       .flatMap(passage => extractOpening(passage, isAllowed)),
   );
   // Two articles state the same facts in other words, so a part quotes only the fuller one.
-  const candidates = maxBy(candidatesByArticle, excerpts => excerpts.length);
-  return selectAcrossHeadings(candidates ?? [], count);
+  const candidates =
+    maxBy(candidatesByArticle, excerpts => excerpts.length) ?? [];
+  return isIntroduction
+    ? candidates.slice(0, count)
+    : selectBestExcerpts(candidates, count);
 }
 
 /** Titles a paragraph with its heading where it would read as part of the item above it. */
 function addHeadingTitles(excerpts: Excerpt[]): Excerpt[] {
   return excerpts.map((excerpt, index) => {
-    const heading = excerpt.headings.at(-1) ?? null;
+    const heading = excerpt.headings.at(-1);
     const previous = excerpts[index - 1];
     const needsTitle = previous
       ? previous.title !== null || previous.headings.at(-1) !== heading
       : excerpt.headings.length > 1;
-    return {
-      ...excerpt,
-      title: excerpt.title ?? (needsTitle ? heading : null),
-    };
+    return excerpt.title === null &&
+      heading &&
+      needsTitle &&
+      isCleanText(heading)
+      ? { ...excerpt, title: HEADING_TITLES.get(heading) ?? heading }
+      : excerpt;
   });
 }
 

@@ -3,7 +3,7 @@ import type { Passage } from '../../types/guide.types';
 /** The headings of English Wikivoyage and Wikipedia city articles. The first match wins. */
 const TOPIC_HEADINGS = {
   practical:
-    /^(get (in|around)|by \w+|talk|learn|work|sleep|connect|stay \w+|cope|respect|climate|weather|read|watch|orientation|when to|(tourist|visitor) |demograph|government|politic|crime|econom|education|health|media|notable|see also|references|notes|bibliography|further reading|external links|tipping|discounts?|passes|tickets)/i,
+    /^(get (in|around)|by|talk|learn|work|sleep|connect|stay|cope|respect|climate|weather|read|watch|orientation|when to|(tourist|visitor) information|demograph\w+|government|politics|crime|economy|education|health\w*|media|notable (people|residents)|see also|references|notes|bibliography|further reading|external links|tipping|discounts?|passes|tickets)\b/i,
   eat: /^eat$|\b(cuisine|food|gastronomy|dining)\b/i,
   drink: /^(drink|nightlife)$/i,
   see: /^see\b|\b(sights|landmarks|tourism|attractions|of interest|museums)\b/i,

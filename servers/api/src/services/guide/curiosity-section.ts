@@ -4,19 +4,21 @@ import {
   type Excerpt,
   type QuotedTexts,
 } from './article-excerpts';
-import { scoreCuriosity } from './sentence-rules';
+import { scoreCuriosity } from './text-scores';
 
 const MAX_CURIOSITY_COUNT = 5;
 const MIN_CURIOSITY_SCORE = 2;
-/** Wikivoyage uses the same box for anecdotes and for advice. */
-const ADVICE =
-  /\b(costs?|prices?|pricey|fares?|tickets?|pass(es)?|cards?|visas?|scams?|tipping|warning|beware|closed|closures?|construction|taxis?|hotels?|addresses)\b/i;
+const TRAVEL_ADVICE =
+  /\b(costs?|prices?|fares?|tickets?|visas?|scams?|tipping|closures?|pass(es)?|cards?|warning|beware|avoid|tips?|taxis?|hotels?|airports?|addresses)\b/i;
 
+function isAdvice({ title, sentences }: Excerpt): boolean {
+  return TRAVEL_ADVICE.test(`${title} ${sentences[0]}`);
+}
+
+/** Wikivoyage uses the same box for anecdotes and for advice. */
 function listAnecdotes(passages: Excerpt[]): Excerpt[] {
   const sidebars = passages.filter(passage => passage.kind === 'sidebar');
-  const adviceTitles = sidebars
-    .filter(({ title, sentences }) => ADVICE.test(`${title} ${sentences[0]}`))
-    .map(sidebar => sidebar.title);
+  const adviceTitles = sidebars.filter(isAdvice).map(({ title }) => title);
   return sidebars.filter(({ title }) => !adviceTitles.includes(title));
 }
 

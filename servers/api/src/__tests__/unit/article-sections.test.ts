@@ -1,0 +1,179 @@
+import { describe, expect, it } from 'vitest';
+import { parseArticle } from '../../parsers/articles/article.parser';
+import { generateArticleSections } from '../../services/guide/article-sections';
+import { ARTICLE_TEXT } from '../helpers/guide-fixtures';
+
+const OPENING = 'Most kitchens in Alderport cook whatever the boats landed.';
+
+function generateSections(...wikitexts) {
+  return generateArticleSections(
+    wikitexts.map((wikitext, index) => ({
+      credit: {
+        title: `Article ${index}`,
+        url: `https://wiki.example/${index}`,
+        license: null,
+      },
+      passages: parseArticle(wikitext),
+    })),
+  );
+}
+
+function listTexts(section) {
+  return section.items.map(item => item.text);
+}
+
+function listTitles(section) {
+  return section.items.map(item => item.title);
+}
+
+describe('topics', () => {
+  it.each([
+    ['food', [null, 'Salt bun', 'Going out']],
+    ['culture', [null, 'History']],
+    ['things_to_do', ['Salt Museum', "St. Bride's Tower", 'Activities']],
+    ['curiosities', [null, 'The goose election']],
+    ['weekend', ['Gull Island']],
+  ])('fills %s from a Wikivoyage article', (key, expected) => {
+    expect(listTitles(generateSections(ARTICLE_TEXT)[key])).toEqual(expected);
+  });
+
+  it.each([
+    ['==Culture==\n===Cuisine===', 'food'],
+    ['==Main sights==', 'things_to_do'],
+    ['==See==\n===Parks===', 'things_to_do'],
+    ['==Cityscape==\n===Parks===', 'weekend'],
+    ['==History==\n===Copenhagen under siege===', 'culture'],
+  ])('puts the text under %j in %s', (headings, key) => {
+    const sections = generateSections(`${headings}\n${OPENING}`);
+
+    expect(listTexts(sections[key])).toEqual([OPENING]);
+  });
+
+  it('ignores practical subsections', () => {
+    const { culture } = generateSections(
+      `==Understand==\n===Climate===\n${OPENING}`,
+    );
+
+    expect(culture.items).toEqual([]);
+  });
+});
+
+describe('excerpts', () => {
+  it.each([
+    'The market is {{furlongs|3}} from the quay.',
+    'The best stalls are listed below.',
+    'See the Old Town article for more stalls.',
+    'At the last census, 12% of workers were cooks.',
+    'A bowl of soup is €4 at the market.',
+    'A bowl of soup is {{CZK|80}} at the market.',
+    'Book a table at www.eel.example before you go.',
+    'The usual dishes are:',
+  ])('ends a paragraph before "%s"', sentence => {
+    const { food } = generateSections(
+      `==Eat==\n${OPENING} ${sentence}\n\n{{usablecity}}`,
+    );
+
+    expect(listTexts(food)).toEqual([OPENING]);
+  });
+
+  it.each([
+    'It has served smoked eel to sailors since the harbour opened.',
+    'This made the town famous for its smoked eel and dark ale.',
+    'However, the best smoked eel is sold outside the town walls.',
+    'The quay also has a row of stalls that sell smoked eel.',
+    'One of his recipes is still cooked in the harbour kitchens.',
+    'Opened in 1901, it serves smoked eel to sailors all night.',
+  ])('omits a paragraph that opens with "%s"', sentence => {
+    expect(generateSections(`==Eat==\n${sentence}`).food.items).toEqual([]);
+  });
+
+  it.each([
+    'It is easy to find smoked eel anywhere along the quay.',
+    'Eel is smoked in the former customs house on the quay.',
+    'The salt bun, also known as a sailor, is sold on the quay.',
+  ])('keeps a paragraph that opens with "%s"', sentence => {
+    const { food } = generateSections(`==Eat==\n${sentence}`);
+
+    expect(listTexts(food)).toEqual([sentence]);
+  });
+
+  it('cuts a long paragraph at the end of a sentence', () => {
+    const sentences = ['eel', 'cod', 'crab', 'sole'].map(
+      fish => `The ${fish} is ${'very '.repeat(22)}fresh.`,
+    );
+
+    const { food } = generateSections(`==Eat==\n${sentences.join(' ')}`);
+
+    expect(listTexts(food)).toEqual([sentences.slice(0, 3).join(' ')]);
+  });
+
+  it('omits a sight that has closed', () => {
+    const sections = generateSections(
+      '==See==\nThe Eel Aquarium has forty tanks on the quay. It closed in 2019.',
+    );
+
+    expect(sections.things_to_do.items).toEqual([]);
+  });
+
+  it('prefers a notable sight to the plain ones above it', () => {
+    const plainEntries = [1, 2, 3, 4].map(
+      number => `* '''Shed ${number}''': Nets are dried in shed ${number} now.`,
+    );
+
+    const sections = generateSections(
+      `==See==\n${plainEntries.join('\n')}\n* '''Keep''': The famous castle has beautiful gardens.`,
+    );
+
+    expect(listTitles(sections.things_to_do)).toContain('Keep');
+  });
+
+  it('quotes a sentence in one section only', () => {
+    const sections = generateSections(
+      `==Eat==\n${OPENING}\n==See==\n${OPENING}`,
+    );
+
+    expect(Object.values(sections).flatMap(listTexts)).toEqual([OPENING]);
+  });
+
+  it('credits only the articles that a section quotes', () => {
+    const { food } = generateSections(
+      '==History==\nSalt traders founded Alderport on a sandbank in 1204.',
+      `==Eat==\n${OPENING}`,
+    );
+
+    expect(food.sources).toMatchObject([{ title: 'Article 1' }]);
+  });
+
+  it.each(['on 12 May', 'until 2028', 'this weekend'])(
+    'omits the date "%s" from weekend ideas',
+    date => {
+      const { weekend } = generateSections(
+        `==Go next==\n* [[Gull Island]] — Seals rest on the dunes. A fair runs ${date}.`,
+      );
+
+      expect(listTexts(weekend)).toEqual(['Seals rest on the dunes.']);
+    },
+  );
+});
+
+describe('curiosities', () => {
+  it.each([
+    'The folding anchor was invented in a workshop on Quay Street.',
+    'Eel Lane is said to be the smallest street in the world.',
+    'Alderport is named after the trees that lined its first pier.',
+  ])('finds "%s" inside a paragraph', fact => {
+    const { curiosities } = generateSections(`==Buy==\n${OPENING} ${fact}`);
+
+    expect(listTexts(curiosities)).toEqual([fact]);
+  });
+
+  it.each([
+    'The harbour of Alderport is the ninth-largest eel port in the world.',
+    'The east wing is the oldest part, and was built by salt traders.',
+    '{{infobox|Tram fares|Buy a day card from the driver when you board.}}',
+  ])('does not count "%s"', wikitext => {
+    const { curiosities } = generateSections(`==Buy==\n${wikitext}`);
+
+    expect(curiosities.items).toEqual([]);
+  });
+});
