@@ -22,7 +22,7 @@ export const guideRoutes: RoutePlugin = async (app, dependencies) => {
       requirePremium(request.user, 'The city guide');
       const guide = await findCityGuide(dependencies, request.query.cityKey);
       if (!guide) {
-        throw new ApiError(404, 'city_not_found', 'cityKey matches no city');
+        throw new ApiError(404, 'city_not_found', 'No city has this cityKey');
       }
       return { data: guide };
     },

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import {
   DAY_MS,
   GUIDE_SECTION_KEYS,
@@ -29,6 +28,7 @@ import type {
   SectionContent,
 } from '../types/guide.types';
 import { getErrorMessage } from '../utils/error.utils';
+import { hashValue } from '../utils/hash.utils';
 import { findCityGuide } from './guide.service';
 import { generateArticleSections } from './guide/article-sections';
 import { generateNewsSection } from './guide/news-section';
@@ -52,7 +52,7 @@ function createSection(
   key: GuideSectionKey,
   content: SectionContent,
 ): GeneratedSection | null {
-  const contentHash = hash('sha256', JSON.stringify(content));
+  const contentHash = hashValue(content);
   return content.items.length > 0 ? { key, ...content, contentHash } : null;
 }
 

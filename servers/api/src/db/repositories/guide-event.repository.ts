@@ -1,58 +1,45 @@
-import type { EventCategoryId } from '@cityvane/shared';
 import type { Queryable } from '../database';
+import type { EventRow } from './event.repository';
 
-export interface GuideEvent {
-  id: string;
-  title: string;
-  categoryId: EventCategoryId;
-  venueName: string;
-  startsAt: Date;
-  endsAt: Date | null;
-  isAllDay: boolean;
-  sourceName: string;
-  sourceUrl: string;
-}
+export type GuideEvent = Pick<
+  EventRow,
+  | 'id'
+  | 'title'
+  | 'categoryId'
+  | 'venueName'
+  | 'startsAt'
+  | 'endsAt'
+  | 'isAllDay'
+  | 'sourceName'
+  | 'sourceUrl'
+>;
 
-const EVENT_COLUMNS = `id, title, category_id AS "categoryId", venue_name AS "venueName",
-  starts_at AS "startsAt", ends_at AS "endsAt", is_all_day AS "isAllDay",
-  source_name AS "sourceName", source_url AS "sourceUrl"`;
+const EVENT_COUNT_PER_INTERVAL = 4;
 
-/** Lists the first `limit` events that start between each two consecutive `boundaries`. */
+/** Lists the first events that start between each two consecutive `boundaries`. */
 export async function listEventsByInterval(
   database: Queryable,
   cityKey: string,
   boundaries: Date[],
-  limit: number,
 ): Promise<(GuideEvent & { intervalIndex: number })[]> {
+  // The counts are literals so that PostgreSQL reuses one plan.
+  const intervalCount = boundaries.length - 1;
   const { rows } = await database.query({
-    name: 'list-events-by-interval',
+    name: `list-events-by-${intervalCount}-intervals`,
     text: `SELECT interval_index AS "intervalIndex", candidates.*
-           FROM generate_series(1, cardinality($2::timestamptz[]) - 1) AS interval_index,
+           FROM generate_series(1, ${intervalCount}) AS interval_index,
              LATERAL (
-               SELECT ${EVENT_COLUMNS} FROM events
+               SELECT id, title, category_id AS "categoryId", venue_name AS "venueName",
+                 starts_at AS "startsAt", ends_at AS "endsAt", is_all_day AS "isAllDay",
+                 source_name AS "sourceName", source_url AS "sourceUrl"
+               FROM events
                WHERE city_key = $1
-                 AND starts_at >= $2[interval_index] AND starts_at < $2[interval_index + 1]
-               ORDER BY starts_at, id LIMIT $3
+                 AND starts_at >= ($2::timestamptz[])[interval_index]
+                 AND starts_at < $2[interval_index + 1]
+               ORDER BY starts_at, id LIMIT ${EVENT_COUNT_PER_INTERVAL}
              ) AS candidates
            ORDER BY "startsAt", id`,
-    values: [cityKey, boundaries, limit],
-  });
-  return rows;
-}
-
-export async function listEventsInProgress(
-  database: Queryable,
-  cityKey: string,
-  now: Date,
-  limit: number,
-): Promise<GuideEvent[]> {
-  const { rows } = await database.query<GuideEvent>({
-    name: 'list-events-in-progress',
-    text: `SELECT ${EVENT_COLUMNS} FROM events
-           WHERE city_key = $1 AND starts_at < $2
-             AND coalesce(ends_at, starts_at + interval '3 hours') > $2
-           ORDER BY starts_at DESC, id LIMIT $3`,
-    values: [cityKey, now, limit],
+    values: [cityKey, boundaries],
   });
   return rows;
 }

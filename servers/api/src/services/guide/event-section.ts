@@ -1,12 +1,13 @@
-import type { GuideItem } from '@cityvane/shared';
+import { PAGE_SIZE, type GuideItem } from '@cityvane/shared';
 import { compact, minBy, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../../db/database';
+import { listEvents } from '../../db/repositories/event.repository';
 import {
   listEventsByInterval,
-  listEventsInProgress,
   type GuideEvent,
 } from '../../db/repositories/guide-event.repository';
 import type { City } from '../../types/city.types';
+import type { TimeRange } from '../../types/event.types';
 import type { SectionContent } from '../../types/guide.types';
 import { normalizeName } from '../../utils/text.utils';
 import { fromLocalTime, toLocalTime } from '../../utils/timezone.utils';
@@ -15,37 +16,49 @@ import { createGuideItem, MAX_SECTION_ITEM_COUNT } from './guide-item';
 type Candidate = GuideEvent & { intervalIndex?: number };
 type GuideCity = Pick<City, 'key' | 'timezone'>;
 
-/** Divides the rest of the month into one interval per item. The boundaries move once a day. */
-function getIntervalBoundaries(now: Date, timezone: string): Date[] {
+/** Starts at local midnight, so that the selection is stable during a day. */
+function getRestOfMonth(now: Date, timezone: string): TimeRange {
   const today = toLocalTime(now, timezone).startOf('day');
-  const nextMonth = today.startOf('month').add(1, 'month');
-  const startMs = fromLocalTime(today, timezone).getTime();
-  const endMs = fromLocalTime(nextMonth, timezone).getTime();
-  const intervalMs = (endMs - startMs) / MAX_SECTION_ITEM_COUNT;
+  return {
+    from: fromLocalTime(today, timezone),
+    to: fromLocalTime(today.startOf('month').add(1, 'month'), timezone),
+  };
+}
+
+/** Divides a range into one interval per item, without the time before `now`. */
+function getIntervalBoundaries({ from, to }: TimeRange, now: Date): Date[] {
+  const intervalMs = (to.getTime() - from.getTime()) / MAX_SECTION_ITEM_COUNT;
   return range(MAX_SECTION_ITEM_COUNT + 1).map(
-    index => new Date(Math.max(now.getTime(), startMs + index * intervalMs)),
+    index =>
+      new Date(Math.max(now.getTime(), from.getTime() + index * intervalMs)),
   );
 }
 
-/** Grows with what `candidate` shares with the selected events: a category or an interval. */
-function scoreSimilarity(candidate: Candidate, selected: Candidate[]): number {
+/** Counts a category or an interval shared with `selected`, a missing category and a missing link. */
+function countDrawbacks(candidate: Candidate, selected: Candidate[]): number {
   const sharedCount = sumBy(
     selected,
     event =>
       Number(event.categoryId === candidate.categoryId) +
       Number(event.intervalIndex === candidate.intervalIndex),
   );
-  return sharedCount + Number(candidate.categoryId === 'other');
+  return (
+    sharedCount +
+    Number(candidate.categoryId === 'other') +
+    Number(candidate.sourceUrl === '')
+  );
+}
+
+function removeRepeatedTitles(events: Candidate[]): Candidate[] {
+  return uniqBy(events, event => normalizeName(event.title));
 }
 
 function selectVariedEvents(candidates: Candidate[]): Candidate[] {
-  const remaining = new Set(
-    uniqBy(candidates, event => normalizeName(event.title)),
-  );
+  const remaining = new Set(removeRepeatedTitles(candidates));
   const selected: Candidate[] = [];
   while (selected.length < MAX_SECTION_ITEM_COUNT) {
     const next = minBy([...remaining], event =>
-      scoreSimilarity(event, selected),
+      countDrawbacks(event, selected),
     );
     if (!next) {
       break;
@@ -53,27 +66,38 @@ function selectVariedEvents(candidates: Candidate[]): Candidate[] {
     selected.push(next);
     remaining.delete(next);
   }
-  return sortBy(selected, ['startsAt']);
+  return selected;
 }
 
-/** Events that are yet to start come first; those in progress fill the remaining items. */
+/** Upcoming events spread over the month come first. Others, in progress too, fill up. */
 async function selectEvents(
   database: Queryable,
   { key, timezone }: GuideCity,
   now: Date,
 ): Promise<GuideEvent[]> {
-  const limit = MAX_SECTION_ITEM_COUNT;
-  const boundaries = getIntervalBoundaries(now, timezone);
+  const month = getRestOfMonth(now, timezone);
   const upcoming = selectVariedEvents(
-    await listEventsByInterval(database, key, boundaries, limit),
+    await listEventsByInterval(
+      database,
+      key,
+      getIntervalBoundaries(month, now),
+    ),
   );
-  if (upcoming.length === limit) {
+  if (upcoming.length === MAX_SECTION_ITEM_COUNT) {
     return upcoming;
   }
-  const inProgress = await listEventsInProgress(database, key, now, limit);
-  return uniqBy([...upcoming, ...inProgress], event =>
-    normalizeName(event.title),
-  ).slice(0, limit);
+  const others = await listEvents(database, {
+    cityKey: key,
+    categoryId: undefined,
+    from: now,
+    to: month.to,
+    after: null,
+    limit: PAGE_SIZE,
+  });
+  return removeRepeatedTitles([...upcoming, ...others]).slice(
+    0,
+    MAX_SECTION_ITEM_COUNT,
+  );
 }
 
 function formatEventTime(
@@ -100,7 +124,7 @@ function describeEvent(
   return createGuideItem({
     title: event.title,
     text: compact([time, event.venueName]).join(' · '),
-    url: event.sourceUrl,
+    url: event.sourceUrl || null,
     eventId: event.id,
   });
 }
@@ -111,10 +135,11 @@ export async function generateEventSection(
   city: GuideCity,
   now: Date,
 ): Promise<SectionContent> {
-  const events = await selectEvents(database, city, now);
+  const events = sortBy(await selectEvents(database, city, now), ['startsAt']);
+  const linkedEvents = events.filter(event => event.sourceUrl !== '');
   return {
     items: events.map(event => describeEvent(event, city.timezone, now)),
-    sources: uniqBy(events, event => event.sourceName).map(event => ({
+    sources: uniqBy(linkedEvents, event => event.sourceName).map(event => ({
       title: event.sourceName,
       url: event.sourceUrl,
       license: null,

@@ -74,8 +74,10 @@ const describeRestaurantStreets: ItemGenerator = async (database, city) => {
     minCount: MIN_STREET_RESTAURANT_COUNT,
     limit: PLACE_COUNT_PER_CATEGORY,
   });
-  const phrases = streets.map(({ street, count }) => `${count} on ${street}`);
-  const text = `Restaurants gather along some streets, with ${listFormat.format(phrases)}.`;
+  const phrases = streets.map(
+    ({ street, count }) => `${street} (${count} restaurants)`,
+  );
+  const text = `For a wide choice on one street, try ${listFormat.format(phrases)}.`;
   return phrases.length > 0 ? [createGuideItem({ text })] : [];
 };
 

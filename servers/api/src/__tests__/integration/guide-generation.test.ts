@@ -1,0 +1,196 @@
+import { DAY_MS } from '@cityvane/shared';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import {
+  refreshCityGuide,
+  refreshGuides,
+} from '../../services/guide-generation.service';
+import { findCityGuide } from '../../services/guide.service';
+import {
+  ARTICLE_TEXT,
+  insertGuideSource,
+  NEWS_TEXT,
+} from '../helpers/guide-fixtures';
+import { insertCity } from '../helpers/row-builders';
+import { insertEvent } from '../helpers/event-rows';
+import { createTestClock, TEST_TIME } from '../helpers/test-clock';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database } = await setUpDatabase();
+
+let importArticleText;
+
+function createDependencies(elapsedDays) {
+  const time = new Date(Date.parse(TEST_TIME) + elapsedDays * DAY_MS);
+  return { database, clock: createTestClock(time.toISOString()) };
+}
+
+async function refreshAfterDays(elapsedDays) {
+  const dependencies = createDependencies(elapsedDays);
+  await refreshCityGuide(dependencies, 'vienna');
+  return findCityGuide(dependencies, 'vienna');
+}
+
+function listUpdatedKeys(guide) {
+  return guide.sections
+    .filter(section => section.updatedAt !== TEST_TIME)
+    .map(section => section.key);
+}
+
+function setArticleError(error) {
+  return database.query(
+    `UPDATE sources SET last_error = $1 WHERE kind = 'articles'`,
+    [error],
+  );
+}
+
+async function breakGeneration() {
+  await database.query('ALTER TABLE news_feeds RENAME TO renamed_feeds');
+  onTestFinished(async () => {
+    await database.query('ALTER TABLE renamed_feeds RENAME TO news_feeds');
+  });
+}
+
+beforeEach(async () => {
+  await insertCity(database);
+  importArticleText = await insertGuideSource(database, 'articles');
+  const importNewsText = await insertGuideSource(database, 'news');
+  await importArticleText(ARTICLE_TEXT);
+  await importNewsText(NEWS_TEXT);
+  await insertEvent(database, { starts_at: '2027-02-20T18:00:00Z' });
+});
+
+describe('the first refresh', () => {
+  it('generates seven sections', async () => {
+    expect(await refreshCityGuide(createDependencies(0), 'vienna')).toEqual({
+      cityKey: 'vienna',
+      status: 'fresh',
+      sectionKeys: [
+        'food',
+        'culture',
+        'things_to_do',
+        'curiosities',
+        'events',
+        'news',
+        'weekend',
+      ],
+      error: null,
+    });
+  });
+
+  it('reports "failed" if a failure leaves no section to serve', async () => {
+    await database.query('DELETE FROM events');
+    await breakGeneration();
+
+    expect(
+      await refreshCityGuide(createDependencies(0), 'vienna'),
+    ).toMatchObject({
+      status: 'failed',
+      error: 'relation "news_feeds" does not exist',
+    });
+  });
+
+  it('reports an unknown city without throwing', async () => {
+    expect(
+      await refreshCityGuide(createDependencies(0), 'atlantis'),
+    ).toMatchObject({
+      status: 'failed',
+      error: 'No city has the key "atlantis"',
+    });
+  });
+
+  it('covers every city in refreshGuides', async () => {
+    await insertCity(database, { key: 'graz', name: 'Graz' });
+
+    const results = await refreshGuides(createDependencies(0));
+
+    expect(results.map(result => result.cityKey)).toEqual(['graz', 'vienna']);
+  });
+});
+
+describe('a later refresh', () => {
+  let firstGuide;
+
+  beforeEach(async () => {
+    firstGuide = await refreshAfterDays(0);
+  });
+
+  it('changes nothing within 7 days', async () => {
+    expect(await refreshAfterDays(7)).toEqual(firstGuide);
+  });
+
+  it('regenerates events and news after 7 days', async () => {
+    expect(listUpdatedKeys(await refreshAfterDays(8))).toEqual([
+      'events',
+      'news',
+    ]);
+  });
+
+  it('keeps the other sections for 90 days', async () => {
+    expect(listUpdatedKeys(await refreshAfterDays(90))).toEqual(['news']);
+  });
+
+  it('regenerates the other sections after 90 days', async () => {
+    expect(listUpdatedKeys(await refreshAfterDays(91))).toEqual([
+      'food',
+      'culture',
+      'things_to_do',
+      'curiosities',
+      'news',
+      'weekend',
+    ]);
+  });
+
+  it('regenerates the one section whose source text changed', async () => {
+    await importArticleText(ARTICLE_TEXT.replace('smoked eel', 'herring'));
+
+    expect(listUpdatedKeys(await refreshAfterDays(1))).toEqual(['food']);
+  });
+
+  it('updates the events section when the events change', async () => {
+    await database.query(`UPDATE events SET title = 'Winter Ball'`);
+
+    expect(listUpdatedKeys(await refreshAfterDays(1))).toEqual(['events']);
+  });
+
+  it('removes the sections of a removed source', async () => {
+    await database.query(`DELETE FROM sources WHERE kind = 'articles'`);
+
+    const { sections } = await refreshAfterDays(1);
+
+    expect(sections.map(section => section.key)).toEqual(['events', 'news']);
+  });
+
+  it('serves the last guide as stale after a generation failure', async () => {
+    await breakGeneration();
+
+    expect(await refreshAfterDays(8)).toEqual({
+      ...firstGuide,
+      status: 'stale',
+    });
+  });
+
+  it('is stale while an article fails to import', async () => {
+    await setArticleError('The article is empty');
+
+    expect(
+      await refreshCityGuide(createDependencies(1), 'vienna'),
+    ).toMatchObject({
+      status: 'stale',
+      error: 'Wikivoyage: The article is empty',
+    });
+  });
+
+  it('keeps the date of an expired section whose source fails', async () => {
+    await setArticleError('The article is empty');
+
+    expect(listUpdatedKeys(await refreshAfterDays(91))).toEqual(['news']);
+  });
+
+  it('is fresh again once the source recovers', async () => {
+    await setArticleError('The article is empty');
+    await refreshAfterDays(1);
+    await setArticleError(null);
+
+    expect((await refreshAfterDays(2)).status).toBe('fresh');
+  });
+});

@@ -1,0 +1,105 @@
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { refreshCityGuide } from '../../services/guide-generation.service';
+import { findCityGuide } from '../../services/guide.service';
+import {
+  insertCity,
+  insertPlace,
+  VIENNA_CENTER,
+} from '../helpers/row-builders';
+import { createTestClock } from '../helpers/test-clock';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database } = await setUpDatabase();
+
+async function generateSections() {
+  const dependencies = { database, clock: createTestClock() };
+  await refreshCityGuide(dependencies, 'vienna');
+  return (await findCityGuide(dependencies, 'vienna')).sections;
+}
+
+function insertRestaurant(columns = {}) {
+  return insertPlace(database, { category_ids: ['restaurant'], ...columns });
+}
+
+beforeEach(() => insertCity(database));
+
+describe('the guide of a city without articles', () => {
+  it('has no section without places', async () => {
+    expect(await generateSections()).toEqual([]);
+  });
+
+  it('counts the places to eat and drink', async () => {
+    await insertRestaurant({ diet: 'vegan' });
+    await insertRestaurant({ diet: 'vegetarian' });
+    await insertPlace(database, { category_ids: ['cafe'] });
+
+    expect(await generateSections()).toMatchObject([
+      {
+        key: 'food',
+        body: 'Cityvane lists 2 restaurants and 1 café in Vienna. At least 2 of the restaurants serve vegetarian or vegan food.',
+      },
+    ]);
+  });
+
+  it('credits OpenStreetMap', async () => {
+    await insertRestaurant();
+
+    const [food] = await generateSections();
+
+    expect(food.sources).toMatchObject([
+      { title: 'OpenStreetMap contributors', license: 'ODbL 1.0' },
+    ]);
+  });
+
+  it('names a street with many restaurants', async () => {
+    await Promise.all(
+      range(5).map(() => insertRestaurant({ street: 'Graben' })),
+    );
+
+    const [food] = await generateSections();
+
+    expect(food.body).toContain('Graben (5 restaurants)');
+  });
+
+  it('names only well-rated restaurants', async () => {
+    await insertRestaurant({ name: 'Good', rating: 8.5 });
+    await insertRestaurant({ name: 'Poor', rating: 4 });
+    await insertRestaurant({ name: 'Unrated' });
+
+    const [food] = await generateSections();
+
+    expect(food.items.map(item => item.title)).toEqual([null, 'Good']);
+  });
+
+  it('describes a sight by its street and distance', async () => {
+    await insertPlace(database, {
+      name: 'Salt Tower',
+      category_ids: ['attraction'],
+      street: 'Graben',
+      lat: VIENNA_CENTER.lat + 0.011,
+    });
+
+    expect(await generateSections()).toMatchObject([
+      {
+        key: 'things_to_do',
+        body: 'Salt Tower is an attraction on Graben, about 1.2 km from the city centre.',
+      },
+    ]);
+  });
+
+  it('pairs a park with its nearest café', async () => {
+    await insertPlace(database, { name: 'Café Uno' });
+    await insertPlace(database, {
+      name: 'Stadtpark',
+      category_ids: ['park'],
+      lat: VIENNA_CENTER.lat + 0.0036,
+    });
+
+    const weekend = (await generateSections()).at(-1);
+
+    expect(weekend.items[0].text).toBe(
+      'Take a walk in Stadtpark, about 400 m from the city centre, then stop at Café Uno, a café about 400 m away.',
+    );
+  });
+});
