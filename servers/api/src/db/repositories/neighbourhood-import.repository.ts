@@ -4,7 +4,7 @@ import { queryInBatches } from '../batch-query';
 import type { Queryable } from '../database';
 
 /** A neighbourhood is only a point; beyond this distance its name would mislead. */
-const MAX_NEIGHBOURHOOD_DISTANCE_M = 1500;
+const MAX_NEIGHBOURHOOD_DISTANCE_M = 1000;
 
 export function addSearchNames(namedPoint: NamedPoint): object {
   return {

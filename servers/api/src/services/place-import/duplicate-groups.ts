@@ -56,18 +56,24 @@ function getIdKeys({ venue }: VenueNode): string[] {
   return /^\d+$/.test(venue.id) ? [] : [venue.id];
 }
 
-function getNameKeys({ venue }: VenueNode): string[] {
-  return uniq(
-    compact([venue.name, venue.englishName]).map(
-      name => normalizeName(name) || name,
-    ),
-  );
+function toNameKey(name: string): string {
+  return normalizeName(name) || name;
 }
 
-function isSameVenue(venue: VenueIdentity, namesake: VenueIdentity): boolean {
+function getNameKeys({ name, englishName }: VenueIdentity): string[] {
+  return uniq(compact([name, englishName]).map(toNameKey));
+}
+
+function isKnownAs(venue: VenueIdentity, name: string): boolean {
+  return getNameKeys(venue).includes(toNameKey(name));
+}
+
+/** A shared English name alone is no match: it often omits the branch that the local names state. */
+function isSameVenue(venue: VenueIdentity, other: VenueIdentity): boolean {
   return (
-    getDistanceM(venue, namesake) <= MAX_DUPLICATE_DISTANCE_M &&
-    venue.categoryIds.some(id => namesake.categoryIds.includes(id))
+    getDistanceM(venue, other) <= MAX_DUPLICATE_DISTANCE_M &&
+    venue.categoryIds.some(id => other.categoryIds.includes(id)) &&
+    (isKnownAs(venue, other.name) || isKnownAs(other, venue.name))
   );
 }
 
@@ -79,7 +85,10 @@ function joinNearbyNodes(sameNameNodes: VenueNode[]): void {
       ({ venue }) => node.venue.lat - venue.lat <= MAX_LATITUDE_DIFFERENCE,
     );
     for (const candidate of candidates) {
-      if (isSameVenue(candidate.venue, node.venue)) {
+      if (
+        findRoot(candidate) !== findRoot(node) &&
+        isSameVenue(candidate.venue, node.venue)
+      ) {
         joinNodes(candidate, node);
       }
     }
@@ -103,7 +112,7 @@ export function groupDuplicates<Item>(
   for (const sameIdNodes of groupByKeys(nodes, getIdKeys)) {
     sameIdNodes.forEach(node => joinNodes(sameIdNodes[0], node));
   }
-  groupByKeys(nodes, getNameKeys).forEach(joinNearbyNodes);
+  groupByKeys(nodes, node => getNameKeys(node.venue)).forEach(joinNearbyNodes);
   return groupByKeys(nodes, node => [findRoot(node)]).map(
     ([firstNode, ...otherNodes]) => [
       firstNode.item,

@@ -36,12 +36,22 @@ function listIds(places: ListedPlace[]): string[] {
   return places.map(place => place.id);
 }
 
-function listReassignedRecords(venues: Venue[]): StoredPlaceRecord[] {
-  return venues.flatMap(({ place, members }) =>
+/** Replaces the records of `sourceIds`, and updates the other records whose place changed. */
+async function writeRecords(
+  transaction: PoolClient,
+  venues: Venue[],
+  sourceIds: number[],
+): Promise<void> {
+  const records = venues.flatMap(({ place, members }) =>
     members
-      .filter(member => member.placeId !== place.id)
+      .filter(
+        member =>
+          sourceIds.includes(member.sourceId) || member.placeId !== place.id,
+      )
       .map(member => ({ ...member, placeId: place.id })),
   );
+  await deletePlaceRecords(transaction, sourceIds);
+  await upsertPlaceRecords(transaction, records);
 }
 
 /** When two listed places turn out to be one venue, users' data follows the id that remains. */
@@ -119,8 +129,7 @@ export async function publishPlaces(
   const places = await buildListedPlaces(transaction, venues, now);
   const removedIds = difference(previousIds, listIds(places));
 
-  await deletePlaceRecords(transaction, sourceIds);
-  await upsertPlaceRecords(transaction, listReassignedRecords(venues));
+  await writeRecords(transaction, venues, sourceIds);
   await deletePlaces(transaction, removedIds);
   await writeChangedPlaces(transaction, previousPlaces, places);
   await moveMergedReferences(transaction, venues, new Set(removedIds));

@@ -1,0 +1,280 @@
+import { describe, expect, it, vi } from 'vitest';
+import {
+  createCityDirectory,
+  createFeature,
+  listPlaceIds,
+  listPlaceRows,
+  toEntries,
+  toGeoJson,
+} from '../helpers/city-directory';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database } = await setUpDatabase();
+
+const THREE_IDS = ['node/1', 'node/2', 'node/3'];
+
+const FILES = {
+  'a.json': toGeoJson(...THREE_IDS),
+  'b.json': toGeoJson('node/4'),
+  'details.csv': 'placeId,rating\nnode/1,8.5\n',
+  'events.csv': 'title,startsAt\nJazz Night,2027-03-01T20:00\n',
+};
+
+const SOURCES = {
+  places: toEntries('a.json'),
+  placeDetails: toEntries('details.csv'),
+  events: [
+    { source: 'events.csv', name: 'Calendar', url: 'https://calendar.test' },
+  ],
+};
+
+async function createSyncedCity(settings = { places: toEntries('a.json') }) {
+  const city = createCityDirectory(database, FILES);
+  await city.syncSources(settings);
+  return city;
+}
+
+function listStatuses(reports) {
+  return reports.map(report => report.status);
+}
+
+async function countRows(tableName) {
+  return (await database.query(`SELECT FROM ${tableName}`)).rowCount;
+}
+
+describe('a sync', () => {
+  it('reports progress before each source', async () => {
+    const onProgress = vi.fn();
+    await createCityDirectory(database, FILES).syncSources(
+      { places: toEntries('a.json', 'b.json') },
+      { onProgress },
+    );
+    expect(onProgress.mock.calls.flat()).toEqual([
+      { kind: 'places', label: 'a.json', sourceNumber: 1, sourceCount: 2 },
+      { kind: 'places', label: 'b.json', sourceNumber: 2, sourceCount: 2 },
+    ]);
+  });
+
+  it("decodes a source with its entry's encoding", async () => {
+    const files = {
+      'a.json': Buffer.from(
+        toGeoJson(createFeature('node/1', { name: 'Süß' })),
+        'latin1',
+      ),
+    };
+    await createCityDirectory(database, files).syncSources({
+      places: [{ source: 'a.json', encoding: 'latin1' }],
+    });
+    expect(await listPlaceRows(database)).toMatchObject([{ name: 'Süß' }]);
+  });
+
+  it('names an invalid city file', async () => {
+    await expect(
+      createCityDirectory(database).syncSources({ radius: 5 }),
+    ).rejects.toThrow('city.yml: the file has the unknown key "radius"');
+  });
+});
+
+describe('a failed source', () => {
+  it.each([
+    ['truncated', FILES['a.json'].slice(0, 100)],
+    ['empty', ''],
+    ['HTML', '<html>Bad gateway</html>'],
+  ])('keeps its rows when the file is %s', async (cause, content) => {
+    const city = await createSyncedCity();
+    city.writeFile('a.json', content);
+
+    const [report] = await city.syncSources({ places: toEntries('a.json') });
+
+    expect(report).toMatchObject({
+      label: 'a.json',
+      status: 'failed',
+      error: expect.stringContaining(cause),
+    });
+    expect(await listPlaceIds(database)).toEqual(THREE_IDS);
+  });
+
+  it('does not stop the other sources', async () => {
+    await createSyncedCity({ places: toEntries('missing.json', 'b.json') });
+    expect(await listPlaceIds(database)).toEqual(['node/4']);
+  });
+});
+
+describe('a second sync', () => {
+  it('skips unchanged sources and rewrites no place', async () => {
+    const city = await createSyncedCity(SOURCES);
+    const rows = await listPlaceRows(database);
+
+    const reports = await city.syncSources(SOURCES);
+
+    expect(listStatuses(reports)).toEqual([
+      'unchanged',
+      'unchanged',
+      'unchanged',
+    ]);
+    expect(await listPlaceRows(database)).toEqual(rows);
+  });
+
+  it('imports details and events again after the places changed', async () => {
+    const city = await createSyncedCity(SOURCES);
+    city.writeFile('a.json', toGeoJson(...THREE_IDS, 'node/4'));
+    expect(listStatuses(await city.syncSources(SOURCES))).toEqual([
+      'imported',
+      'imported',
+      'imported',
+    ]);
+  });
+
+  it('keeps the places of every source when all are imported again', async () => {
+    const settings = { places: toEntries('a.json', 'b.json') };
+    const city = await createSyncedCity(settings);
+    await city.syncSources(settings, { isForced: true });
+    expect(await listPlaceIds(database)).toEqual([...THREE_IDS, 'node/4']);
+  });
+
+  it('imports only the events again on another day', async () => {
+    const city = await createSyncedCity(SOURCES);
+    const reports = await city.syncSources(SOURCES, {
+      now: '2027-02-04T11:00:00Z',
+    });
+    expect(listStatuses(reports)).toEqual([
+      'unchanged',
+      'unchanged',
+      'imported',
+    ]);
+  });
+
+  it('applies changed city settings to an unchanged source', async () => {
+    const city = await createSyncedCity({ places: toEntries('b.json') });
+    await city.syncSources({ places: toEntries('b.json'), name: 'Wien' });
+    expect(await listPlaceRows(database)).toMatchObject([{ address: 'Wien' }]);
+  });
+
+  it('imports unchanged sources when forced', async () => {
+    const city = await createSyncedCity(SOURCES);
+    const reports = await city.syncSources(SOURCES, { isForced: true });
+    expect(listStatuses(reports)).toEqual(['imported', 'imported', 'imported']);
+  });
+});
+
+describe('a dry run', () => {
+  it('writes nothing', async () => {
+    await createCityDirectory(database, FILES).syncSources(SOURCES, {
+      isDryRun: true,
+    });
+    expect(await countRows('cities')).toBe(0);
+  });
+
+  it('reports what the real run does', async () => {
+    const city = createCityDirectory(database, FILES);
+    const settings = {
+      ...SOURCES,
+      places: toEntries('missing.json', 'a.json'),
+    };
+
+    const reports = await city.syncSources(settings, { isDryRun: true });
+
+    expect(reports.map(report => report.importedCount)).toEqual([
+      undefined,
+      3,
+      1,
+      1,
+    ]);
+    expect(await city.syncSources(settings)).toEqual(reports);
+  });
+});
+
+describe('a places source that shrinks', () => {
+  it('may lose half of its places', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(['node/1', 'node/2']);
+    await city.syncPlaces(['node/1']);
+    expect(await listPlaceIds(database)).toEqual(['node/1']);
+  });
+
+  it('fails when it would lose more than half, even beside new places', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(THREE_IDS);
+
+    const report = await city.syncPlaces(['node/1', 'node/8', 'node/9']);
+
+    expect(report.error).toMatch(/remove 2 of 3 places.*--force/);
+    expect(await listPlaceIds(database)).toEqual(THREE_IDS);
+  });
+
+  it('may lose every place when forced', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(THREE_IDS);
+    await city.syncPlaces([], { isForced: true });
+    expect(await listPlaceIds(database)).toEqual([]);
+  });
+});
+
+describe('a source that leaves the city file', () => {
+  it('loses its places', async () => {
+    const city = await createSyncedCity({
+      places: toEntries('a.json', 'b.json'),
+    });
+
+    const reports = await city.syncSources({ places: toEntries('a.json') });
+
+    expect(reports[1]).toEqual({
+      kind: 'places',
+      label: 'b.json',
+      status: 'removed',
+    });
+    expect(await listPlaceIds(database)).toEqual(THREE_IDS);
+  });
+
+  it('loses its ratings', async () => {
+    const city = await createSyncedCity(SOURCES);
+    await city.syncSources({ ...SOURCES, placeDetails: [] });
+    expect((await listPlaceRows(database))[0].rating).toBeNull();
+  });
+
+  it('loses its events', async () => {
+    const city = await createSyncedCity(SOURCES);
+    await city.syncSources({ ...SOURCES, events: [] });
+    expect(await countRows('events')).toBe(0);
+  });
+
+  it('hands its places to the same file under a new name', async () => {
+    const city = await createSyncedCity();
+    const rows = await listPlaceRows(database);
+    city.writeFile('renamed.json', FILES['a.json']);
+
+    const reports = await city.syncSources({
+      places: toEntries('renamed.json'),
+    });
+
+    expect(listStatuses(reports)).toEqual(['imported', 'removed']);
+    expect(await listPlaceRows(database)).toEqual(rows);
+  });
+
+  it('keeps its places while a mistyped replacement fails, even when forced', async () => {
+    const city = await createSyncedCity();
+
+    const reports = await city.syncSources(
+      { places: toEntries('a.jsno') },
+      { isForced: true },
+    );
+
+    expect(reports[1].error).toContain('kept until a.jsno loads');
+    expect(await listPlaceIds(database)).toEqual(THREE_IDS);
+  });
+
+  it("keeps its places when they are more than half of the city's", async () => {
+    const city = await createSyncedCity();
+
+    const [report] = await city.syncSources({});
+
+    expect(report.error).toContain('--force');
+    expect(await listPlaceIds(database)).toEqual(THREE_IDS);
+  });
+
+  it("loses more than half of the city's places when forced", async () => {
+    const city = await createSyncedCity();
+    await city.syncSources({}, { isForced: true });
+    expect(await listPlaceIds(database)).toEqual([]);
+  });
+});

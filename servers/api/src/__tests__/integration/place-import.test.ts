@@ -1,0 +1,323 @@
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { removeCity } from '../../services/city-removal.service';
+import {
+  createCityDirectory,
+  createFeature,
+  listPlaceIds,
+  listPlaceRows,
+  toEntries,
+  toGeoJson,
+} from '../helpers/city-directory';
+import { createMutationArbitrary } from '../helpers/file-mutation';
+import { getPointAtDistance } from '../helpers/place-helpers';
+import { insertUser } from '../helpers/row-builders';
+import { createTestClock, TEST_TIME } from '../helpers/test-clock';
+import { insertRow, setUpDatabase } from '../helpers/test-database';
+
+const { database } = await setUpDatabase();
+
+function createUno(id, tags) {
+  return createFeature(id, { name: 'Café Uno', ...tags });
+}
+
+function syncTwoSources(firstFeature, secondFeature) {
+  const files = {
+    'a.json': toGeoJson(firstFeature),
+    'b.json': toGeoJson(secondFeature),
+  };
+  return createCityDirectory(database, files).syncSources({
+    places: toEntries('a.json', 'b.json'),
+  });
+}
+
+function syncNorthernCity(centerDistanceM, ...features) {
+  return createCityDirectory(database, {
+    'a.json': toGeoJson(...features),
+  }).syncSources({
+    key: 'north',
+    center: getPointAtDistance(centerDistanceM),
+    places: toEntries('a.json'),
+  });
+}
+
+describe('duplicates', () => {
+  it.each([
+    [
+      'the same id',
+      createFeature('node/1', { name: 'Renamed', distanceM: 500 }),
+    ],
+    ['the same name within 50 m', createUno('way/2', { distanceM: 49 })],
+    [
+      'another spelling of the name',
+      createFeature('way/2', { name: 'CAFE UNO' }),
+    ],
+    [
+      'the name as its English name',
+      createFeature('way/2', { name: 'カフェ', 'name:en': 'Café Uno' }),
+    ],
+  ])('merges a record with %s', async (_, feature) => {
+    await syncTwoSources(createUno('node/1'), feature);
+    expect(await listPlaceIds(database)).toEqual(['node/1']);
+  });
+
+  it.each([
+    ['beyond 50 m', { distanceM: 51 }],
+    ['without a shared category', { amenity: 'library' }],
+  ])('keeps two places of one name %s', async (_, tags) => {
+    await syncTwoSources(createUno('node/1'), createUno('way/2', tags));
+    expect(await listPlaceIds(database)).toEqual(['node/1', 'way/2']);
+  });
+
+  it('keeps two branches that share only their English name', async () => {
+    await syncTwoSources(
+      createFeature('node/1', { name: '鮨 本館', 'name:en': 'Sushi' }),
+      createFeature('node/2', { name: '鮨 別館', 'name:en': 'Sushi' }),
+    );
+    expect(await listPlaceIds(database)).toEqual(['node/1', 'node/2']);
+  });
+
+  it('keeps different places that have the same row number as their id', async () => {
+    await syncTwoSources(createUno(1), createFeature(1, { name: 'Due' }));
+    expect(await listPlaceRows(database)).toMatchObject([
+      { id: '1', name: 'Café Uno' },
+      { name: 'Due' },
+    ]);
+  });
+
+  it('combines the attributes of the records', async () => {
+    await syncTwoSources(
+      createUno('node/1', {
+        amenity: undefined,
+        tourism: 'attraction',
+        website: 'https://a.test',
+      }),
+      createUno('way/2', {
+        tourism: 'attraction',
+        website: 'https://b.test',
+        'addr:street': 'Graben',
+      }),
+    );
+    expect(await listPlaceRows(database)).toMatchObject([
+      {
+        category_ids: ['cafe', 'attraction'],
+        is_indoor: true,
+        website: 'https://a.test',
+        address: 'Graben',
+      },
+    ]);
+  });
+
+  it('counts a duplicate within a source as skipped', async () => {
+    const report = await createCityDirectory(database).syncPlaces([
+      createUno('node/1'),
+      createUno('way/2'),
+    ]);
+    expect(report).toMatchObject({
+      importedCount: 1,
+      skipSummaries: [{ count: 1, exampleLabels: ['way/2'] }],
+    });
+  });
+});
+
+describe('the listed id', () => {
+  it.each([
+    ['a duplicate appears', [createUno('node/1'), createUno('way/2')]],
+    [
+      'the venue is redrawn under a new id',
+      [createUno('relation/3', { distanceM: 10 })],
+    ],
+    [
+      'the venue is renamed and moved',
+      [createFeature('way/2', { distanceM: 900 })],
+    ],
+  ])('stays when %s', async (_, features) => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces([createUno('way/2')]);
+
+    const { status } = await city.syncPlaces(features);
+
+    expect([status, await listPlaceIds(database)]).toEqual([
+      'imported',
+      ['way/2'],
+    ]);
+  });
+
+  it('stays with its own record when a merged place splits', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces([createUno('way/2')]);
+    await city.syncPlaces([createUno('node/1'), createUno('way/2')]);
+
+    await city.syncPlaces([
+      createFeature('node/1', { name: 'Due' }),
+      createUno('way/2'),
+    ]);
+
+    expect(await listPlaceRows(database)).toMatchObject([
+      { id: 'node/1', name: 'Due' },
+      { id: 'way/2', name: 'Café Uno' },
+    ]);
+  });
+
+  it.each([
+    ['saved_places', { name: 'Due', saved_at: TEST_TIME }],
+    ['place_ratings', { rating: 8 }],
+  ])(
+    'takes over the %s of a listed place that merges into it',
+    async (tableName, columns) => {
+      const city = createCityDirectory(database);
+      await city.syncPlaces([
+        createUno('node/1'),
+        createFeature('way/2', { name: 'Due' }),
+      ]);
+      const user = await insertUser(database);
+      await insertRow(database, tableName, {
+        user_id: user.id,
+        place_id: 'way/2',
+        ...columns,
+      });
+
+      await city.syncPlaces([createUno('node/1'), createUno('way/2')]);
+
+      const { rows } = await database.query(
+        `SELECT place_id FROM ${tableName}`,
+      );
+      expect(rows).toEqual([{ place_id: 'node/1' }]);
+    },
+  );
+
+  it("regains its users' mean rating when the place returns to the data", async () => {
+    for (const rating of [7, 8, 9]) {
+      const user = await insertUser(database);
+      await insertRow(database, 'place_ratings', {
+        user_id: user.id,
+        place_id: 'node/1',
+        rating,
+      });
+    }
+    await createCityDirectory(database).syncPlaces(['node/1']);
+    expect(Number((await listPlaceRows(database))[0].rating)).toBe(8);
+  });
+});
+
+describe('two cities', () => {
+  it('list a shared venue once, in the nearer city', async () => {
+    await syncNorthernCity(10_000, createUno('way/2'));
+    await createCityDirectory(database).syncPlaces([createUno('node/1')]);
+    expect(await listPlaceRows(database)).toMatchObject([
+      { id: 'way/2', city_key: 'vienna' },
+    ]);
+  });
+
+  it('leave a shared venue to the other when one is removed', async () => {
+    await createCityDirectory(database).syncPlaces([
+      createUno('node/1'),
+      'node/3',
+    ]);
+    await syncNorthernCity(10_000, createUno('way/2'));
+
+    await removeCity({ database, clock: createTestClock() }, 'vienna');
+
+    expect(await listPlaceRows(database)).toMatchObject([
+      { id: 'node/1', city_key: 'north' },
+    ]);
+  });
+
+  it('keep their own places when they are far apart and use the same id', async () => {
+    await createCityDirectory(database).syncPlaces(['p1']);
+    await syncNorthernCity(
+      500_000,
+      createFeature('p1', { distanceM: 500_000 }),
+    );
+    expect(await listPlaceRows(database)).toMatchObject([
+      { id: 'p1', city_key: 'vienna' },
+      { city_key: 'north' },
+    ]);
+  });
+});
+
+describe('a places import', () => {
+  it('falls back to a nearby neighbourhood, then the city, for the address', async () => {
+    await createCityDirectory(database).syncPlaces([
+      createFeature('node/1', { distanceM: 300 }),
+      createFeature('node/2', { distanceM: 5000 }),
+      createFeature('node/3', {
+        name: 'Innere Stadt',
+        amenity: undefined,
+        place: 'suburb',
+      }),
+    ]);
+    expect(await listPlaceRows(database)).toMatchObject([
+      { address: 'Innere Stadt' },
+      { address: 'Vienna' },
+    ]);
+  });
+
+  it('rewrites only the places that changed', async () => {
+    const city = createCityDirectory(database);
+    const unchangedFeature = createFeature('node/1', {
+      opening_hours: 'Mo-Fr 08:00-18:00',
+    });
+    await city.syncPlaces([unchangedFeature, 'node/2']);
+    const [unchangedRow] = await listPlaceRows(database);
+
+    await city.syncPlaces([unchangedFeature, createUno('node/2')]);
+
+    expect(await listPlaceRows(database)).toMatchObject([
+      unchangedRow,
+      { name: 'Café Uno' },
+    ]);
+  });
+
+  it('skips and counts a malformed record', async () => {
+    const report = await createCityDirectory(database).syncPlaces([
+      'node/1',
+      { ...createFeature('node/2'), geometry: 5 },
+    ]);
+    expect(report).toMatchObject({
+      importedCount: 1,
+      skipSummaries: [
+        { reason: 'no valid coordinates', count: 1, exampleLabels: ['node/2'] },
+      ],
+    });
+  });
+
+  it.each([
+    [
+      'Overpass JSON',
+      readFileSync(
+        new URL('../fixtures/places/places.overpass.json', import.meta.url),
+      ),
+    ],
+    [
+      'GeoJSON',
+      Buffer.from(
+        toGeoJson(
+          createUno('node/1', {
+            'addr:street': 'Graben',
+            opening_hours: 'Mo-Fr 08:00-18:00',
+          }),
+        ),
+      ),
+    ],
+  ])(
+    'stores any mutated %s that is still a list of records',
+    async (_, file) => {
+      const city = createCityDirectory(database);
+      await fc.assert(
+        fc.asyncProperty(createMutationArbitrary(file), async mutatedFile => {
+          city.writeFile('a.json', mutatedFile);
+          const [report] = await city.syncSources(
+            { places: toEntries('a.json') },
+            { isDryRun: true },
+          );
+          expect(report.error ?? report.status).toMatch(
+            /^imported$|^the (file|JSON) /,
+          );
+        }),
+        { seed: 1, numRuns: 40 },
+      );
+    },
+  );
+});
