@@ -32,11 +32,11 @@ export function splitTagValues(value: string | undefined): string[] {
 }
 
 export function matchesTags(tags: OsmTags, filter: TagFilter): boolean {
-  for (const key in filter) {
-    const values = splitTagValues(tags[key]?.toLowerCase());
-    if (values.some(value => filter[key]?.includes(value))) {
-      return true;
-    }
-  }
-  return false;
+  return Object.keys(filter).some(
+    key =>
+      key in tags &&
+      splitTagValues(tags[key]).some(value =>
+        filter[key]?.includes(value.toLowerCase()),
+      ),
+  );
 }

@@ -1,4 +1,4 @@
-import { compact, partition } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { OsmTags, PlaceRecord } from '../../types/place-import.types';
 
 /** Countries that write the house number before the street. The others write it after. */
@@ -9,21 +9,30 @@ const NUMBER_FIRST_COUNTRY_CODES = new Set(
   ),
 );
 
-/** Japanese addresses have no street: an area name precedes the district, block and house numbers. */
-function formatBlockAddress(tags: OsmTags): string | null {
-  const areaParts = compact([tags['addr:quarter'], tags['addr:neighbourhood']]);
-  const [districtNumbers, areaNames] = partition(areaParts, part =>
-    /^\d+$/.test(part),
-  );
-  if (!tags['addr:block_number'] || areaNames.length === 0) {
-    return null;
+/** A Japanese district number, such as "5" or "五丁目", which means nothing without its quarter. */
+const DISTRICT_NUMBER_PATTERN = /^[\p{N}一二三四五六七八九十]+(丁目)?$/u;
+
+/** A ward or city name, as in the whole addresses that some mappers enter as the house number. */
+const MUNICIPALITY_PATTERN = /\p{Script=Han}[区市]/u;
+
+function findAreaName(names: (string | undefined)[]): string | undefined {
+  return compact(names).find(name => !DISTRICT_NUMBER_PATTERN.test(name));
+}
+
+/** Japanese addresses have no street: a quarter precedes the district, block and house numbers. */
+function formatBlockAddress(tags: OsmTags): string | undefined {
+  const houseNumber = tags['addr:housenumber'];
+  if (houseNumber && MUNICIPALITY_PATTERN.test(houseNumber)) {
+    return houseNumber;
   }
-  const numbers = compact([
-    ...districtNumbers,
-    tags['addr:block_number'],
-    tags['addr:housenumber'],
-  ]);
-  return areaNames.join('') + numbers.join('-');
+  const areaParts = [tags['addr:quarter'], tags['addr:neighbourhood']];
+  const blockNumber = tags['addr:block_number'];
+  if (!blockNumber || !findAreaName(areaParts)) {
+    return undefined;
+  }
+  const area = areaParts.join('');
+  const separator = /\p{N}$/u.test(area) ? '-' : '';
+  return area + separator + compact([blockNumber, houseNumber]).join('-');
 }
 
 /** `address` is null when the tags name neither a street nor a neighbourhood. */
@@ -31,19 +40,21 @@ export function parseAddress(
   tags: OsmTags,
   countryCode: string,
 ): Pick<PlaceRecord, 'address' | 'street' | 'houseNumber'> {
-  const street = tags['addr:street'] ?? tags['addr:place'];
-  if (!street) {
-    const address =
-      formatBlockAddress(tags) ??
-      tags['addr:full'] ??
-      tags['addr:quarter'] ??
-      tags['addr:neighbourhood'] ??
-      tags['addr:suburb'];
-    return { address: address ?? null, street: null, houseNumber: null };
-  }
-  const houseNumber = tags['addr:housenumber']?.replace(/ ?; ?/g, ', ') ?? null;
-  const parts = NUMBER_FIRST_COUNTRY_CODES.has(countryCode)
+  const street = tags['addr:street'] ?? tags['addr:place'] ?? null;
+  const houseNumber =
+    (street && tags['addr:housenumber']?.replace(/ ?; ?/g, ', ')) ?? null;
+  const streetParts = NUMBER_FIRST_COUNTRY_CODES.has(countryCode)
     ? [houseNumber, street]
     : [street, houseNumber];
-  return { address: compact(parts).join(' '), street, houseNumber };
+  const [address = null] = compact([
+    countryCode === 'JP' && formatBlockAddress(tags),
+    compact(streetParts).join(' '),
+    tags['addr:full'],
+    findAreaName([
+      tags['addr:quarter'],
+      tags['addr:neighbourhood'],
+      tags['addr:suburb'],
+    ]),
+  ]);
+  return { address, street, houseNumber };
 }
