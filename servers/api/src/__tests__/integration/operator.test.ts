@@ -1,0 +1,163 @@
+import { createTemporaryDatabase } from '@cityvane/dev/database/database-server';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import {
+  createCityDirectory,
+  createFeature,
+  listPlaceIds,
+  toEntries,
+  toGeoJson,
+} from '../helpers/city-directory';
+import { startOperator } from '../helpers/operator-process';
+import { sendGetRequest } from '../helpers/place-helpers';
+import { insertUser, VIENNA_CENTER } from '../helpers/row-builders';
+import { TEST_ENVIRONMENT } from '../helpers/test-app';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database, databaseUrl } = await setUpDatabase();
+
+const FILES = {
+  'a.json': toGeoJson(
+    createFeature('node/1', { opening_hours: '24/7' }),
+    'node/2',
+    createFeature('node/3', { access: 'private' }),
+  ),
+};
+
+function runOperator(commandArguments, environment) {
+  return startOperator(commandArguments, {
+    ...environment,
+    DATABASE_URL: databaseUrl,
+  }).completion;
+}
+
+async function runOnEmptyDatabase(commandArguments) {
+  const emptyDatabase = await createTemporaryDatabase();
+  onTestFinished(emptyDatabase.drop);
+  return startOperator(commandArguments, { DATABASE_URL: emptyDatabase.url })
+    .completion;
+}
+
+describe('on an empty database', () => {
+  it('migrate applies the migrations', async () => {
+    expect(await runOnEmptyDatabase(['migrate'])).toMatchObject({
+      exitCode: 0,
+      stdout: expect.stringContaining('Applied 001_create_cities'),
+    });
+  });
+
+  it('another command asks for migrate', async () => {
+    expect(await runOnEmptyDatabase(['show-status'])).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('npm run operator -- migrate'),
+    });
+  });
+});
+
+describe('sync-city', () => {
+  it("prints the counts of a city file relative to the caller's directory", async () => {
+    const city = createCityDirectory(database, FILES);
+    city.writeCityFile({ places: toEntries('a.json') });
+    expect(
+      await runOperator(['sync-city', 'city.yml'], {
+        INIT_CWD: city.directory,
+      }),
+    ).toMatchObject({
+      exitCode: 0,
+      stdout: expect.stringContaining(
+        'places a.json: 2 imported, 1 skipped\n    1 × private (node/3)',
+      ),
+    });
+  });
+
+  it('exits with 1 and names a source that failed', async () => {
+    const cityFilePath = createCityDirectory(database).writeCityFile({
+      places: toEntries('missing.json'),
+    });
+    expect(await runOperator(['sync-city', cityFilePath])).toMatchObject({
+      exitCode: 1,
+      stdout: expect.stringContaining(
+        'missing.json: FAILED: the file does not exist',
+      ),
+    });
+  });
+
+  it('writes nothing with --dry-run', async () => {
+    const cityFilePath = createCityDirectory(database, FILES).writeCityFile({
+      places: toEntries('a.json'),
+    });
+    const { stdout } = await runOperator([
+      'sync-city',
+      cityFilePath,
+      '--dry-run',
+    ]);
+    expect(stdout).toContain('2 imported');
+    expect(await listPlaceIds(database)).toEqual([]);
+  });
+});
+
+describe('show-status', () => {
+  it('prints counts, share with hours, last success and last error', async () => {
+    await createCityDirectory(database, FILES).syncSources({
+      places: toEntries('a.json', 'missing.json'),
+    });
+    const { stdout } = await runOperator(['show-status']);
+    expect(stdout.trimEnd().split('\n')).toEqual([
+      'Vienna (vienna): 2 places, 50% with hours, 0 events',
+      '  places a.json: 2 imported, 1 skipped, 50% with hours',
+      '    last success: 2027-02-03T11:00:00.000Z',
+      '  places missing.json: 0 imported, 0 skipped',
+      '    last success: never',
+      '    last error: the file does not exist',
+    ]);
+  });
+});
+
+describe('remove-city', () => {
+  it("removes the city's places", async () => {
+    await createCityDirectory(database).syncPlaces(['node/1']);
+    await runOperator(['remove-city', 'vienna']);
+    expect(await listPlaceIds(database)).toEqual([]);
+  });
+
+  it('names an unknown key', async () => {
+    expect(await runOperator(['remove-city', 'veinna'])).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('No city has the key "veinna"'),
+    });
+  });
+});
+
+describe('grant-premium', () => {
+  it('unlocks Premium for the account', async () => {
+    const user = await insertUser(database);
+    await runOperator(['grant-premium', user.email, '--days', '30']);
+    const response = await sendGetRequest(
+      database,
+      '/places',
+      { ...VIENNA_CENTER, radiusM: 5000 },
+      { user, now: new Date() },
+    );
+    expect(response.statusCode).toBe(200);
+  });
+});
+
+describe('refresh-guides', () => {
+  it("prints each city's result", async () => {
+    await createCityDirectory(database).syncSources({});
+    expect(await runOperator(['refresh-guides'])).toMatchObject({
+      exitCode: 0,
+      stdout: expect.stringContaining('guide vienna: no sections'),
+    });
+  });
+});
+
+describe('send-weekly-push', () => {
+  it('prints its counts', async () => {
+    expect(
+      await runOperator(['send-weekly-push'], TEST_ENVIRONMENT),
+    ).toMatchObject({
+      exitCode: 0,
+      stdout: '0 sent, 0 skipped, 0 failed.\n',
+    });
+  });
+});

@@ -1,0 +1,126 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
+import { describe, expect, it } from 'vitest';
+import { withSourceFile } from '../../services/sync/source-file';
+import { createCityDirectory } from '../helpers/city-directory';
+import { startSourceServer } from '../helpers/source-server';
+
+const LIMITS = {
+  maxBytes: 1_000_000,
+  stallTimeoutMs: 50_000,
+  totalTimeoutMs: 50_000,
+};
+
+function readSource(location, limits) {
+  return withSourceFile({ location, limits: { ...LIMITS, ...limits } }, file =>
+    readFile(file.filePath, 'utf8'),
+  );
+}
+
+function writeForever(response, chunk) {
+  const timer = setInterval(() => response.write(chunk), 5);
+  response.on('close', () => clearInterval(timer));
+}
+
+describe('a download', () => {
+  it('sends the credentials of its URL as basic authentication', async () => {
+    const origin = await startSourceServer((request, response) =>
+      response.end(request.headers.authorization),
+    );
+    expect(await readSource(origin.replace('//', '//user:p%40ss@'))).toBe(
+      `Basic ${btoa('user:p@ss')}`,
+    );
+  });
+
+  it('leaves no temporary file', async () => {
+    const location = await startSourceServer((_, response) =>
+      response.end('content'),
+    );
+    const filePath = await withSourceFile(
+      { location, limits: LIMITS },
+      async file => file.filePath,
+    );
+    expect(existsSync(filePath)).toBe(false);
+  });
+
+  it.each([
+    [
+      'never answers',
+      () => {},
+      { stallTimeoutMs: 100 },
+      'sent almost nothing for 0.1 s',
+    ],
+    [
+      'drips bytes',
+      response => writeForever(response, ' '),
+      { stallTimeoutMs: 100 },
+      'sent almost nothing for 0.1 s',
+    ],
+    [
+      'never ends',
+      response => writeForever(response, ' '),
+      { totalTimeoutMs: 100 },
+      'did not end within 0.1 s',
+    ],
+    [
+      'sends too much',
+      response => writeForever(response, Buffer.alloc(200_000)),
+      {},
+      'size limit of 1 MB',
+    ],
+    [
+      'announces too much',
+      response => response.writeHead(200, { 'content-length': 2e6 }).write(' '),
+      {},
+      'size limit of 1 MB',
+    ],
+    [
+      'compresses too much',
+      response =>
+        response
+          .writeHead(200, { 'content-encoding': 'gzip' })
+          .end(gzipSync(Buffer.alloc(2e6))),
+      {},
+      'size limit of 1 MB',
+    ],
+    [
+      'answers 503',
+      response => response.writeHead(503).end('Unavailable'),
+      {},
+      'HTTP status 503',
+    ],
+    [
+      'answers with no content',
+      response => response.end(),
+      {},
+      'the file is empty',
+    ],
+    [
+      'drops the connection',
+      response => response.write('{', () => response.destroy()),
+      {},
+      'the download failed: other side closed',
+    ],
+  ])('fails when the server %s', async (_, respond, limits, message) => {
+    const origin = await startSourceServer((_, response) => respond(response));
+    await expect(readSource(origin, limits)).rejects.toThrow(message);
+  });
+});
+
+describe('a local source', () => {
+  it.each([
+    ['missing.json', 'the file does not exist'],
+    ['empty.json', 'the file is empty'],
+    ['large.json', 'size limit of 1 MB'],
+    ['.', 'not a regular file'],
+  ])('at %s fails with "%s"', async (fileName, message) => {
+    const { directory } = createCityDirectory(null, {
+      'empty.json': '',
+      'large.json': Buffer.alloc(2e6),
+    });
+    await expect(readSource(`${directory}/${fileName}`)).rejects.toThrow(
+      message,
+    );
+  });
+});
