@@ -8,7 +8,7 @@ const CONNECTION_SQLSTATE = /^(08...|28...|3D000|53300|57P0.)$/;
 
 /** pg reports these failures without a code. */
 const CONNECTION_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|SASL:)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error|SASL:)/;
 
 export function isConnectionError(error: unknown): boolean {
   const code = getErrorCode(error) ?? '';

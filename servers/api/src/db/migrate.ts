@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import type { Pool } from 'pg';
@@ -22,5 +24,30 @@ export async function applyMigrations(database: Pool): Promise<string[]> {
     return migrations.map(migration => migration.name);
   } finally {
     client.release();
+  }
+}
+
+async function listAppliedMigrations(database: Pool): Promise<string[]> {
+  const table = await database.query(`SELECT to_regclass('migrations') AS id`);
+  if (table.rows[0].id === null) {
+    return [];
+  }
+  const { rows } = await database.query('SELECT name FROM migrations');
+  return rows.map(row => row.name);
+}
+
+/** Throws unless the database has every migration. A newer schema passes, for rolling upgrades. */
+export async function assertMigrationsApplied(database: Pool): Promise<void> {
+  const appliedNames = await listAppliedMigrations(database);
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  const pendingName = fileNames
+    .filter(fileName => fileName.endsWith('.sql'))
+    .map(fileName => basename(fileName, '.sql'))
+    .find(name => !appliedNames.includes(name));
+  if (pendingName) {
+    throw new Error(
+      `The database has pending migrations, starting with ${pendingName}.\n` +
+        'Run: npm run operator -- migrate',
+    );
   }
 }
