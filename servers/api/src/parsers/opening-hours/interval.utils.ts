@@ -17,27 +17,27 @@ export function mergeIntervals(intervals: Interval[]): Interval[] {
   return mergedIntervals;
 }
 
-function subtractInterval(interval: Interval, removed: Interval): Interval[] {
-  return [
-    { start: interval.start, end: Math.min(interval.end, removed.start) },
-    { start: Math.max(interval.start, removed.end), end: interval.end },
-  ].filter(({ start, end }) => start < end);
-}
-
+/** Returns the parts of `intervals` outside `removedIntervals`. */
 export function subtractIntervals(
   intervals: Interval[],
   removedIntervals: Interval[],
 ): Interval[] {
-  if (intervals.length === 0) {
-    return [];
+  if (intervals.length === 0 || removedIntervals.length === 0) {
+    return intervals;
   }
-  let remainder = intervals;
-  for (const removed of mergeIntervals(removedIntervals)) {
-    remainder = remainder.flatMap(interval =>
-      subtractInterval(interval, removed),
-    );
+  const gaps = mergeIntervals(removedIntervals);
+  const remainder: Interval[] = [];
+  for (const interval of intervals) {
+    let { start } = interval;
+    for (const gap of gaps) {
+      if (gap.end > start && gap.start < interval.end) {
+        remainder.push({ start, end: gap.start });
+        start = gap.end;
+      }
+    }
+    remainder.push({ start, end: interval.end });
   }
-  return remainder;
+  return mergeIntervals(remainder);
 }
 
 /** Returns the union of the parts of `intervals` inside `bounds`. */

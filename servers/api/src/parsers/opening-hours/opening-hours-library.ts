@@ -3,7 +3,11 @@
 // later rule matches, and throws on polar days.
 import { noop } from 'es-toolkit';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
+import { LruMap } from 'toad-cache';
 import type { HolidayRegion } from '../../types/opening-hours.types';
+
+/** The library takes milliseconds per value, and a city's values are read once for each source. */
+const standardValueCache = new LruMap<string | null>(10_000);
 
 function toLibraryLocation({
   countryCode,
@@ -35,9 +39,15 @@ export function prettifyValue(
   value: string,
   holidayRegion: HolidayRegion,
 ): string | null {
-  return callLibrary(() =>
-    new OpeningHours(value, toLibraryLocation(holidayRegion)).prettifyValue(),
-  );
+  const cacheKey = `${holidayRegion.countryCode} ${holidayRegion.region} ${value}`;
+  let standardValue = standardValueCache.get(cacheKey);
+  if (standardValue === undefined) {
+    standardValue = callLibrary(() =>
+      new OpeningHours(value, toLibraryLocation(holidayRegion)).prettifyValue(),
+    );
+    standardValueCache.set(cacheKey, standardValue);
+  }
+  return standardValue;
 }
 
 /**

@@ -11,14 +11,17 @@ const WEEKDAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
 const DAY_RANGE = `(?:${WEEKDAY}(?:-${WEEKDAY})?|PH)`;
 const DAY_LIST = `${DAY_RANGE}(?:,${DAY_RANGE})*`;
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
-const CLOCK_TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
-const CLOCK_SPAN = `${CLOCK_TIME}(?:-(?:${CLOCK_TIME}|24:00)[+]?|[+])`;
+const SEASON_OR_DATE = String.raw`${MONTH}(?:-${MONTH}| [0-3]\d)`;
+const START_TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
+const CLOCK_SPAN = String.raw`${START_TIME}(?:-[0-2]\d:[0-5]\d\+?|\+)`;
 const COMMON_RULE =
-  `(?:${MONTH}-${MONTH}:? )?(?:${DAY_LIST} )?` +
-  `(?:${CLOCK_SPAN}(?:,${CLOCK_SPAN})*|off|closed)(?: "comment")?`;
+  `(?:${SEASON_OR_DATE}:? )?(?:${DAY_LIST} )?` +
+  `(?:${CLOCK_SPAN}(?:,${CLOCK_SPAN})*|off|closed|"comment")(?: "comment")?`;
 
 /** Most values are common rules in standard spelling, which saves a call of the library. */
-const COMMON_VALUE = new RegExp(`^${COMMON_RULE}(?:[;,] ${COMMON_RULE})*$`);
+const COMMON_VALUE = new RegExp(
+  String.raw`^${COMMON_RULE}(?:(?:;|,| \|\|) ${COMMON_RULE})*$`,
+);
 
 /** The space before `Sa` in `Mo-Fr 08:00-19:00 Sa 09:00-16:00`. */
 const MISSING_RULE_SEPARATOR = new RegExp(

@@ -1,0 +1,135 @@
+import { MINUTE_MS, type Coordinates } from '@cityvane/shared';
+import { memoize } from 'es-toolkit';
+import type { PoolClient } from 'pg';
+import type {
+  ExpandedSchedule,
+  HolidayRegion,
+  Interval,
+} from '../../types/opening-hours.types';
+import { acquireTransactionLock } from '../database';
+
+/** Everything that a schedule's intervals depend on, apart from the date. */
+export interface ScheduleDefinition extends HolidayRegion, Coordinates {
+  openingHours: string;
+  timezone: string;
+}
+
+export interface StoredSchedule extends ScheduleDefinition {
+  id: number;
+}
+
+const SCHEDULE_COLUMNS = `id, opening_hours AS "openingHours", timezone,
+  country_code AS "countryCode", region, lat, lng`;
+
+/** Returns three arrays of range literals: expanded ranges, open intervals and known intervals. */
+function formatIntervalColumns(schedules: ExpandedSchedule[]): string[][] {
+  // Schedules share few distinct instants, and formatting them would dominate an import.
+  const formatMinute = memoize(
+    (minute: number) =>
+      `${new Date(minute * MINUTE_MS).toISOString().slice(0, 16)}Z`,
+  );
+  const formatRange = ({ start, end }: Interval): string =>
+    `[${formatMinute(start / MINUTE_MS)},${formatMinute(end / MINUTE_MS)})`;
+  const formatMultirange = (intervals: Interval[]): string =>
+    `{${intervals.map(formatRange).join()}}`;
+  return [
+    schedules.map(schedule => formatRange(schedule.expandedRange)),
+    schedules.map(schedule => formatMultirange(schedule.openIntervals)),
+    schedules.map(schedule => formatMultirange(schedule.knownIntervals)),
+  ];
+}
+
+/** Every writer of schedules holds this lock until its transaction ends. Readers never wait. */
+export async function lockSchedules(transaction: PoolClient): Promise<void> {
+  await acquireTransactionLock(transaction, 'schedules');
+}
+
+export async function listSchedulesByValue(
+  transaction: PoolClient,
+  { countryCode, region }: HolidayRegion,
+  openingHoursValues: string[],
+  requiredRange: Interval,
+): Promise<(StoredSchedule & { isOutdated: boolean })[]> {
+  const { rows } = await transaction.query(
+    `SELECT ${SCHEDULE_COLUMNS}, NOT expanded_range @> tstzrange($4, $5) AS "isOutdated"
+     FROM schedules
+     WHERE opening_hours = ANY($1) AND country_code = $2 AND region IS NOT DISTINCT FROM $3`,
+    [
+      openingHoursValues,
+      countryCode,
+      region,
+      new Date(requiredRange.start),
+      new Date(requiredRange.end),
+    ],
+  );
+  return rows;
+}
+
+/** Lists, in id order, the schedules whose expanded range does not contain `requiredRange`. */
+export async function listOutdatedSchedules(
+  transaction: PoolClient,
+  requiredRange: Interval,
+  afterId: number,
+  limit: number,
+): Promise<StoredSchedule[]> {
+  const { rows } = await transaction.query<StoredSchedule>(
+    `SELECT ${SCHEDULE_COLUMNS} FROM schedules
+     WHERE NOT expanded_range @> tstzrange($1, $2) AND id > $3
+     ORDER BY id LIMIT $4`,
+    [
+      new Date(requiredRange.start),
+      new Date(requiredRange.end),
+      afterId,
+      limit,
+    ],
+  );
+  return rows;
+}
+
+export async function insertSchedules(
+  transaction: PoolClient,
+  schedules: (ScheduleDefinition & ExpandedSchedule)[],
+): Promise<StoredSchedule[]> {
+  const { rows } = await transaction.query<StoredSchedule>(
+    `INSERT INTO schedules (expanded_range, open_intervals, known_intervals,
+       opening_hours, timezone, country_code, region, lat, lng)
+     SELECT * FROM unnest($1::tstzrange[], $2::tstzmultirange[], $3::tstzmultirange[],
+       $4::text[], $5::text[], $6::text[], $7::text[], $8::float8[], $9::float8[])
+     RETURNING ${SCHEDULE_COLUMNS}`,
+    [
+      ...formatIntervalColumns(schedules),
+      schedules.map(schedule => schedule.openingHours),
+      schedules.map(schedule => schedule.timezone),
+      schedules.map(schedule => schedule.countryCode),
+      schedules.map(schedule => schedule.region),
+      schedules.map(schedule => schedule.lat),
+      schedules.map(schedule => schedule.lng),
+    ],
+  );
+  return rows;
+}
+
+export async function updateScheduleIntervals(
+  transaction: PoolClient,
+  schedules: (StoredSchedule & ExpandedSchedule)[],
+): Promise<void> {
+  await transaction.query(
+    `UPDATE schedules
+     SET expanded_range = expansion.expanded_range,
+       open_intervals = expansion.open_intervals,
+       known_intervals = expansion.known_intervals
+     FROM unnest($1::tstzrange[], $2::tstzmultirange[], $3::tstzmultirange[], $4::integer[])
+       AS expansion (expanded_range, open_intervals, known_intervals, id)
+     WHERE schedules.id = expansion.id`,
+    [...formatIntervalColumns(schedules), schedules.map(({ id }) => id)],
+  );
+}
+
+export async function deleteUnusedSchedules(
+  transaction: PoolClient,
+): Promise<void> {
+  await transaction.query(
+    `DELETE FROM schedules
+     WHERE NOT EXISTS (SELECT FROM places WHERE places.schedule_id = schedules.id)`,
+  );
+}
