@@ -97,7 +97,7 @@ describe('parseArticle', () => {
     '* {{marker|name=Salt Museum}} - five floors explain the trade.',
     "* '''Salt Museum:''' Five floors explain the trade.",
     "* '''Salt Museum''' (Saltworks). Five floors explain the trade.",
-    '* [[Salt Museum]] — five floors explain the trade.',
+    '* [[Salt Museum]] — five floors explain the trade',
   ])('separates the title from the text in %j', wikitext => {
     expect(parseFirstPassage(wikitext)).toMatchObject({
       kind: 'entry',

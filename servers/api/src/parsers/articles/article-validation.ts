@@ -43,9 +43,7 @@ function describeTruncation(wikitext: string): string | null {
   if (unclosedPair) {
     return `"${unclosedPair[0].trim()}" is not closed`;
   }
-  const lastLine = wikitext.slice(wikitext.lastIndexOf('\n') + 1);
-  const isListItem = /^[*#:;]/.test(lastLine);
-  return !isListItem && /[\p{L}\p{N},]$/u.test(lastLine)
+  return /[\p{L}\p{N},]$/u.test(wikitext)
     ? 'its last sentence is incomplete'
     : null;
 }

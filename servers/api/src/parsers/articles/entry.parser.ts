@@ -33,7 +33,10 @@ export function parseEntry(line: wtf.Sentence, headings: string[]): Passage {
   } as const;
 
   if (separator) {
-    const description = text.slice(name.length + separator[0].length);
+    // List items often lack their full stop.
+    const description = text
+      .slice(name.length + separator[0].length)
+      .replace(/[\p{L}\p{N}]\)?$/u, '$&.');
     return {
       ...entry,
       title: upperFirst(name),
