@@ -24,6 +24,8 @@ function createProject(platform) {
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/helpers/jest-setup.ts'],
+    // Added to the preset's transforms, for d3-geo.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
     ],

@@ -20,6 +20,9 @@ interface Country {
 
 const GRID_SPACING = 64;
 
+/** The projection cuts Antarctica off in a straight line, so it is left out. */
+const ANTARCTICA_ID = '010';
+
 let cachedCountries: Country[] | undefined;
 
 function decodeCountries(): Country[] {
@@ -28,10 +31,12 @@ function decodeCountries(): Country[] {
     countries: GeometryCollection;
   }>;
   const path = geoPath(WORLD_PROJECTION);
-  return feature(topology, topology.objects.countries).features.map(outline => {
-    const [[left, top], [right, bottom]] = path.bounds(outline);
-    return { outline, extent: { left, top, right, bottom } };
-  });
+  return feature(topology, topology.objects.countries)
+    .features.filter(outline => outline.id !== ANTARCTICA_ID)
+    .map(outline => {
+      const [[left, top], [right, bottom]] = path.bounds(outline);
+      return { outline, extent: { left, top, right, bottom } };
+    });
 }
 
 /**
