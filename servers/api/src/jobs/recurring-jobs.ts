@@ -1,0 +1,44 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cityvane/shared';
+import { listSourceIds } from '../db/repositories/source.repository';
+import { refreshSource } from '../services/city-sync.service';
+import { refreshGuides } from '../services/guide-generation.service';
+import { refreshSchedules } from '../services/schedule.service';
+import { deleteExpiredSignInData } from '../services/sign-in.service';
+import { sendWeeklySelections } from '../services/weekly-selection.service';
+import type { SourceKind } from '../types/city.types';
+import type { RecurringJob } from './job.types';
+
+function createSourceJob(
+  name: string,
+  kinds: SourceKind[],
+  intervalMs: number,
+): RecurringJob {
+  return {
+    name,
+    intervalMs,
+    listTargetIds: ({ database }) => listSourceIds(database, kinds),
+    run: refreshSource,
+  };
+}
+
+export const RECURRING_JOBS: RecurringJob[] = [
+  createSourceJob('refresh-weather', ['weather'], HOUR_MS),
+  createSourceJob('refresh-feeds', ['events', 'news'], 6 * HOUR_MS),
+  createSourceJob('refresh-places', ['places'], 7 * DAY_MS),
+  createSourceJob('refresh-place-details', ['placeDetails'], 6 * HOUR_MS),
+  createSourceJob('refresh-articles', ['articles'], 7 * DAY_MS),
+  // Hourly, so that a worker catches up as it starts. Most runs find nothing to do.
+  { name: 'refresh-schedules', intervalMs: HOUR_MS, run: refreshSchedules },
+  { name: 'refresh-guides', intervalMs: HOUR_MS, run: refreshGuides },
+  {
+    name: 'send-weekly-selections',
+    intervalMs: 15 * MINUTE_MS,
+    run: dependencies =>
+      sendWeeklySelections(dependencies, { isScheduleIgnored: false }),
+  },
+  {
+    name: 'delete-expired-sign-in-data',
+    intervalMs: HOUR_MS,
+    run: deleteExpiredSignInData,
+  },
+];
