@@ -1,6 +1,6 @@
 import {
   countArticlePassages,
-  saveArticle,
+  saveGuideDocument,
 } from '../db/repositories/guide-source.repository';
 import { parseArticle } from '../parsers/articles/article.parser';
 import type { ArticleSourceEntry } from '../types/city.types';
@@ -29,7 +29,7 @@ export const importArticle: SourceImporter<ArticleSourceEntry> = async ({
     );
   }
   const { name, url, license = null } = entry;
-  await saveArticle(transaction, sourceId, {
+  await saveGuideDocument(transaction, sourceId, {
     credit: { title: name, url, license },
     passages,
   });

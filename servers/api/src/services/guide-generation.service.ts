@@ -9,9 +9,8 @@ import { runInTransaction, type Queryable } from '../db/database';
 import { findCity, listCities } from '../db/repositories/city.repository';
 import { hashCityEvents } from '../db/repositories/guide-event.repository';
 import {
-  listArticles,
   listFailedGuideSources,
-  listNewsFeeds,
+  listGuideDocuments,
   type FailedGuideSource,
 } from '../db/repositories/guide-source.repository';
 import {
@@ -62,7 +61,7 @@ async function generateSections(
 ): Promise<GeneratedSection[]> {
   const sections: (GeneratedSection | null)[] = [];
   const articleSections = generateArticleSections(
-    await listArticles(database, city.key),
+    await listGuideDocuments(database, city.key, 'articles'),
   );
   for (const key of GUIDE_SECTION_KEYS.filter(isProseKey)) {
     const content =
@@ -72,7 +71,7 @@ async function generateSections(
     sections.push(createSection(key, content));
   }
 
-  const feeds = await listNewsFeeds(database, city.key);
+  const feeds = await listGuideDocuments(database, city.key, 'news');
   sections.push(
     createSection('news', generateNewsSection(feeds, city.timezone)),
   );

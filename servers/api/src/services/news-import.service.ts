@@ -1,5 +1,5 @@
 import { DAY_MS } from '@cityvane/shared';
-import { saveNewsFeed } from '../db/repositories/guide-source.repository';
+import { saveGuideDocument } from '../db/repositories/guide-source.repository';
 import { parseNewsFeed } from '../parsers/news/news-feed.parser';
 import type { NewsSourceEntry } from '../types/city.types';
 import type { Headline } from '../types/guide.types';
@@ -34,7 +34,7 @@ export const importNews: SourceImporter<NewsSourceEntry> = async ({
   }
   // `location` is never credited: it can be a file path, or a URL with an access key.
   const url = siteUrl ?? new URL(firstHeadline.url).origin;
-  await saveNewsFeed(transaction, sourceId, {
+  await saveGuideDocument(transaction, sourceId, {
     credit: { title: entry.name, url, license: null },
     headlines: sortNewestFirst(
       headlines.map(headline => removeFutureDate(headline, now)),

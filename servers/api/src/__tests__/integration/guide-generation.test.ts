@@ -44,9 +44,9 @@ function setArticleError(error) {
 }
 
 async function breakGeneration() {
-  await database.query('ALTER TABLE news_feeds RENAME TO renamed_feeds');
+  await database.query('ALTER TABLE guide_documents RENAME TO renamed');
   onTestFinished(async () => {
-    await database.query('ALTER TABLE renamed_feeds RENAME TO news_feeds');
+    await database.query('ALTER TABLE renamed RENAME TO guide_documents');
   });
 }
 
@@ -85,7 +85,7 @@ describe('the first refresh', () => {
       await refreshCityGuide(createDependencies(0), 'vienna'),
     ).toMatchObject({
       status: 'failed',
-      error: 'relation "news_feeds" does not exist',
+      error: 'relation "guide_documents" does not exist',
     });
   });
 

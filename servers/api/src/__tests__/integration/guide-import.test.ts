@@ -1,9 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  listArticles,
-  listNewsFeeds,
-} from '../../db/repositories/guide-source.repository';
+import { listGuideDocuments } from '../../db/repositories/guide-source.repository';
 import { generateArticleSections } from '../../services/guide/article-sections';
 import { createMutationArbitrary } from '../helpers/file-mutation';
 import {
@@ -63,7 +60,7 @@ describe('importArticle', () => {
 
     await importArticleText(SHORT_ARTICLE, { isForced: true });
 
-    const [article] = await listArticles(database, 'vienna');
+    const [article] = await listGuideDocuments(database, 'vienna', 'articles');
     expect(article.passages).toHaveLength(1);
   });
 
@@ -73,7 +70,7 @@ describe('importArticle', () => {
         expect(error.message).toMatch(/^The article /),
       );
 
-      const articles = await listArticles(database, 'vienna');
+      const articles = await listGuideDocuments(database, 'vienna', 'articles');
       const texts = Object.values(generateArticleSections(articles))
         .flatMap(section => section.items)
         .map(item => `${item.title} ${item.text}`);
@@ -86,7 +83,7 @@ describe('importNews', () => {
   it('stores the headlines newest first', async () => {
     await importNewsText(NEWS_TEXT);
 
-    const [feed] = await listNewsFeeds(database, 'vienna');
+    const [feed] = await listGuideDocuments(database, 'vienna', 'news');
     expect(feed.headlines.map(headline => headline.title)).toEqual([
       'Fish & chips shop wins a national prize',
       'Night ferry returns to Gull Island',
@@ -98,14 +95,14 @@ describe('importNews', () => {
       NEWS_TEXT.replace('<link>https://post.example/</link>', ''),
     );
 
-    const [feed] = await listNewsFeeds(database, 'vienna');
+    const [feed] = await listGuideDocuments(database, 'vienna', 'news');
     expect(feed.credit.url).toBe('https://post.example');
   });
 
   it('treats a date in the future as missing', async () => {
     await importNewsText(NEWS_TEXT.replace('02 Feb 2027', '02 Feb 2072'));
 
-    const [feed] = await listNewsFeeds(database, 'vienna');
+    const [feed] = await listGuideDocuments(database, 'vienna', 'news');
     expect(feed.headlines.at(-1).publishedAt).toBeNull();
   });
 
@@ -121,7 +118,7 @@ describe('importNews', () => {
         expect(error.message).toMatch(/^The news feed /),
       );
 
-      const feeds = await listNewsFeeds(database, 'vienna');
+      const feeds = await listGuideDocuments(database, 'vienna', 'news');
       for (const { url } of feeds.flatMap(feed => feed.headlines)) {
         expect(url).toMatch(/^https?:\/\//);
       }

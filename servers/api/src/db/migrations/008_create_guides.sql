@@ -1,14 +1,7 @@
-CREATE TABLE articles (
+-- The parsed content of a source: an Article or a NewsFeed, according to the source's kind.
+CREATE TABLE guide_documents (
   source_id integer PRIMARY KEY REFERENCES sources ON DELETE CASCADE,
-  -- A GuideSource: title, url and license.
-  credit jsonb NOT NULL,
-  passages jsonb NOT NULL
-);
-
-CREATE TABLE news_feeds (
-  source_id integer PRIMARY KEY REFERENCES sources ON DELETE CASCADE,
-  credit jsonb NOT NULL,
-  headlines jsonb NOT NULL
+  content jsonb NOT NULL
 );
 
 CREATE TABLE guides (

@@ -1,23 +1,40 @@
 import type { Article, NewsFeed } from '../../types/guide.types';
 import type { Queryable } from '../database';
 
+interface GuideDocuments {
+  articles: Article;
+  news: NewsFeed;
+}
+
 export interface FailedGuideSource {
-  kind: 'articles' | 'news';
+  kind: keyof GuideDocuments;
   error: string;
   hasSucceeded: boolean;
 }
 
-export async function saveArticle(
+export async function saveGuideDocument(
   database: Queryable,
   sourceId: number,
-  { credit, passages }: Article,
+  content: Article | NewsFeed,
 ): Promise<void> {
   await database.query(
-    `INSERT INTO articles (source_id, credit, passages) VALUES ($1, $2, $3)
-     ON CONFLICT (source_id) DO UPDATE SET credit = $2, passages = $3
-     WHERE articles IS DISTINCT FROM excluded`,
-    [sourceId, credit, JSON.stringify(passages)],
+    `INSERT INTO guide_documents (source_id, content) VALUES ($1, $2)
+     ON CONFLICT (source_id) DO UPDATE SET content = $2 WHERE guide_documents.content <> $2`,
+    [sourceId, content],
   );
+}
+
+export async function listGuideDocuments<Kind extends keyof GuideDocuments>(
+  database: Queryable,
+  cityKey: string,
+  kind: Kind,
+): Promise<GuideDocuments[Kind][]> {
+  const { rows } = await database.query<{ content: GuideDocuments[Kind] }>(
+    `SELECT content FROM guide_documents JOIN sources ON sources.id = source_id
+     WHERE city_key = $1 AND kind = $2 ORDER BY source_id`,
+    [cityKey, kind],
+  );
+  return rows.map(row => row.content);
 }
 
 export async function countArticlePassages(
@@ -25,47 +42,11 @@ export async function countArticlePassages(
   sourceId: number,
 ): Promise<number> {
   const { rows } = await database.query<{ count: number }>(
-    'SELECT jsonb_array_length(passages) AS count FROM articles WHERE source_id = $1',
+    `SELECT jsonb_array_length(content -> 'passages') AS count
+     FROM guide_documents WHERE source_id = $1`,
     [sourceId],
   );
   return rows[0]?.count ?? 0;
-}
-
-export async function listArticles(
-  database: Queryable,
-  cityKey: string,
-): Promise<Article[]> {
-  const { rows } = await database.query<Article>(
-    `SELECT credit, passages FROM articles JOIN sources ON sources.id = source_id
-     WHERE city_key = $1 ORDER BY source_id`,
-    [cityKey],
-  );
-  return rows;
-}
-
-export async function saveNewsFeed(
-  database: Queryable,
-  sourceId: number,
-  { credit, headlines }: NewsFeed,
-): Promise<void> {
-  await database.query(
-    `INSERT INTO news_feeds (source_id, credit, headlines) VALUES ($1, $2, $3)
-     ON CONFLICT (source_id) DO UPDATE SET credit = $2, headlines = $3
-     WHERE news_feeds IS DISTINCT FROM excluded`,
-    [sourceId, credit, JSON.stringify(headlines)],
-  );
-}
-
-export async function listNewsFeeds(
-  database: Queryable,
-  cityKey: string,
-): Promise<NewsFeed[]> {
-  const { rows } = await database.query<NewsFeed>(
-    `SELECT credit, headlines FROM news_feeds JOIN sources ON sources.id = source_id
-     WHERE city_key = $1 ORDER BY source_id`,
-    [cityKey],
-  );
-  return rows;
 }
 
 /** Lists the articles and news feeds whose last import failed. */
