@@ -60,8 +60,7 @@ function assertSourcesLoaded({ city, sources }: SyncReport): void {
 export async function syncSampleCities(
   dependencies: CoreDependencies,
   outputDirectory: string,
-): Promise<SyncReport[]> {
-  const reports: SyncReport[] = [];
+): Promise<void> {
   for (const city of await listSampleCities()) {
     const directory = path.join(outputDirectory, city.key);
     await writeCityFiles(city, directory, dependencies.clock.getCurrentTime());
@@ -70,7 +69,5 @@ export async function syncSampleCities(
       path.join(directory, 'city.yml'),
     );
     assertSourcesLoaded(report);
-    reports.push(report);
   }
-  return reports;
 }

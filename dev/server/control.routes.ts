@@ -1,13 +1,13 @@
 import { listCities } from '@cityvane/api/src/db/repositories/city.repository';
 import { createSession } from '@cityvane/api/src/services/session.service';
 import { sendWeeklySelections } from '@cityvane/api/src/services/weekly-selection.service';
-import { StringEnum, TimestampSchema } from '@cityvane/shared';
+import { HOUR_MS, StringEnum, TimestampSchema } from '@cityvane/shared';
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from '@sinclair/typebox';
 import { ControlsSchema } from '../controls/control.schema';
 import type { DevStatus } from '../controls/control.types';
 import { createInitialState } from '../controls/initial-state';
-import { deleteAllAccounts } from '../database/account-reset.repository';
+import { deleteAllAccounts } from '../database/reset.repository';
 import { TEST_LOGIN_NAMES } from '../fixtures/test-logins';
 import type { DevDependencies } from './dev-dependencies';
 import { seedContent, seedTestLogin, seedTestLogins } from './seed.service';
@@ -38,6 +38,7 @@ export const controlRoutes: FastifyPluginAsyncTypebox<DevDependencies> = async (
   dependencies,
 ) => {
   const { database, clock, state } = dependencies;
+  let seededHour: number | null = null;
 
   app.get('/dev/status', async () => ({
     data: await getDevStatus(dependencies),
@@ -56,8 +57,14 @@ export const controlRoutes: FastifyPluginAsyncTypebox<DevDependencies> = async (
     '/dev/clock',
     { schema: { body: ClockBodySchema } },
     async request => {
-      clock.setCurrentTime(new Date(request.body.time));
-      await seedContent(dependencies);
+      const time = new Date(request.body.time);
+      clock.setCurrentTime(time);
+      // Each browser test sets the same time, for which the content is already there.
+      const hour = Math.floor(time.getTime() / HOUR_MS);
+      if (hour !== seededHour) {
+        await seedContent(dependencies);
+        seededHour = hour;
+      }
       return {};
     },
   );

@@ -1,8 +1,10 @@
 import { findSubscription } from '@cityvane/api/src/db/repositories/subscription.repository';
 import { upsertUser } from '@cityvane/api/src/db/repositories/user.repository';
+import { refreshGuides } from '@cityvane/api/src/services/guide-generation.service';
 import { refreshSchedules } from '@cityvane/api/src/services/schedule.service';
 import { submitReceipt } from '@cityvane/api/src/services/subscription.service';
 import { insertPurchase, type Purchase } from '../database/purchase.repository';
+import { deleteFutureGuideSections } from '../database/reset.repository';
 import {
   getTestLoginEmail,
   TEST_LOGIN_NAMES,
@@ -50,10 +52,13 @@ export async function seedTestLogins(
   }
 }
 
-/** Brings the sample cities, and the opening hours of every city, to the clock's date. */
+/** Brings the sample cities, and the opening hours and guide of every city, to the clock's date. */
 export async function seedContent(
   dependencies: DevDependencies,
 ): Promise<void> {
-  await syncSampleCities(dependencies, dependencies.sampleDirectory);
+  const { database, clock, sampleDirectory } = dependencies;
+  await deleteFutureGuideSections(database, clock.getCurrentTime());
+  await syncSampleCities(dependencies, sampleDirectory);
   await refreshSchedules(dependencies);
+  await refreshGuides(dependencies);
 }

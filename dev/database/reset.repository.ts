@@ -20,3 +20,13 @@ export function deleteAllAccounts(database: Pool): Promise<void> {
     );
   });
 }
+
+/** After the clock has moved back, these sections would show an update in the future. */
+export async function deleteFutureGuideSections(
+  database: Pool,
+  now: Date,
+): Promise<void> {
+  await database.query('DELETE FROM guide_sections WHERE updated_at > $1', [
+    now,
+  ]);
+}
