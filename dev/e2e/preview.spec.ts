@@ -1,0 +1,54 @@
+import { expect, getSignInCode, test } from './support/fixtures';
+
+test('the app starts at Home once onboarding is complete', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+
+  await expect(page.getByRole('tab', { name: /Home/ })).toBeVisible();
+});
+
+test('a choice in the panel changes the control on the server', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/');
+
+  await page.getByLabel('Weather').selectOption('Rain');
+
+  await expect
+    .poll(async () => (await server.getStatus()).controls.weather)
+    .toBe('rain');
+});
+
+test('the panel sets the clock in the timezone of the chosen city', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/');
+  await page.getByLabel('Location', { exact: true }).selectOption('Melbourne');
+
+  await page.getByLabel('Melbourne time').fill('2027-05-12T23:00');
+  await page.getByRole('button', { name: 'Set clock' }).click();
+
+  await expect
+    .poll(async () => (await server.getStatus()).currentTime)
+    .toMatch(/^2027-05-12T13:0/);
+});
+
+test('the panel shows the mail with a sign-in code', async ({
+  page,
+  request,
+  server,
+}) => {
+  await request.post(`${process.env.TEST_API_URL}/auth/request`, {
+    data: { email: 'free@cityvane.test' },
+  });
+
+  await page.goto('/');
+
+  await expect(page.getByRole('region', { name: 'Mail' })).toContainText(
+    await getSignInCode(server),
+  );
+});
