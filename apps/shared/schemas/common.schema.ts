@@ -20,7 +20,7 @@ export function Nullable<Schema extends TSchema>(
   return Type.Union([schema, Type.Null()]);
 }
 
-export function StringEnum<Value extends string>(
+export function StringEnum<const Value extends string>(
   values: readonly Value[],
 ): TUnion<TLiteral<Value>[]> {
   return Type.Union(values.map(value => Type.Literal(value))) as TUnion<
