@@ -35,6 +35,8 @@ test('every column is read', () => {
 test.each([
   '2027-03-25T18:30:00Z',
   '2027/3/25 19:30',
+  '46471.8125',
+  '２０２７-０３-２５ １９:３０',
   '25.03.2027 19:30',
   '25/03/2027 19.30',
   '3/25/27 7:30 PM',
@@ -83,7 +85,6 @@ test.each([
   'March 5',
   'next Friday',
   '5-7 March 2027',
-  '46451',
 ])('the start "%s" skips its row', start => {
   expect(parseStarts(start).skippedRecords).toEqual([
     {

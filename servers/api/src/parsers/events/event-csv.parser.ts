@@ -1,4 +1,5 @@
 import type { Coordinates } from '@cityvane/shared';
+import { mapValues, pick } from 'es-toolkit';
 import type { EventFeed, EventTimes, FeedEvent } from '../../types/event.types';
 import { parseCsvTable, type CsvRow } from '../csv/csv-table.parser';
 import { addOccurrences } from './event-feed';
@@ -32,6 +33,15 @@ const TIME_OF_DAY_PATTERN =
   /^\d\d?(([:.]\d\d)(:\d\d)?( ?[ap]\.?m\.?)?| ?[ap]\.?m\.?)$/i;
 
 type EventRow = CsvRow<(typeof COLUMNS)[keyof typeof COLUMNS][number]>;
+
+/** East Asian input methods type full-width digits. */
+function normalizeDigits({ lineNumber, values }: EventRow): EventRow {
+  const numericValues = mapValues(
+    pick(values, ['startsAt', 'endsAt', 'lat', 'lng']),
+    text => text.normalize('NFKC'),
+  );
+  return { lineNumber, values: { ...values, ...numericValues } };
+}
 
 /** Throws if the file has a date such as 05/03/2027, and no other date that shows the order. */
 function getDateOrder(rows: EventRow[]): DateOrder | null {
@@ -113,9 +123,10 @@ function getRowDetails(row: EventRow): Omit<FeedEvent, keyof EventTimes> {
 
 /** `timezone` applies to times without an offset. */
 export function parseCsvEvents(text: string, timezone: string): EventFeed {
-  const { rows, skippedRecords } = parseCsvTable(text, COLUMNS);
+  const table = parseCsvTable(text, COLUMNS);
+  const rows = table.rows.map(normalizeDigits);
   const dateOrder = getDateOrder(rows);
-  const feed: EventFeed = { events: [], skippedRecords };
+  const feed: EventFeed = { events: [], skippedRecords: table.skippedRecords };
   for (const row of rows) {
     addOccurrences(feed, `line ${row.lineNumber}`, () => [
       { ...getRowDetails(row), ...getRowTimes(row, timezone, dateOrder) },

@@ -1,5 +1,6 @@
 import * as chrono from 'chrono-node';
 import dayjs from 'dayjs';
+import { parseDecimal } from '../csv/decimal.parser';
 import { toPlainLine } from './event-text';
 import {
   createIanaConverter,
@@ -47,6 +48,18 @@ export function isAmbiguousDate(text: string): boolean {
     Number(match[1]) !== Number(match[3]) &&
     !getEvidentOrder(text)
   );
+}
+
+/** A spreadsheet cell without a date format holds the days since 30 December 1899. */
+function rewriteSerialDate(text: string): string {
+  const dayCount = /^\d{5}([.,]\d+)?$/.test(text) ? parseDecimal(text) : null;
+  if (dayCount === null) {
+    return text;
+  }
+  return dayjs
+    .utc('1899-12-30')
+    .add(Math.round(dayCount * 24 * 60), 'minute')
+    .format(Number.isInteger(dayCount) ? 'YYYY-MM-DD' : 'YYYY-MM-DD HH:mm');
 }
 
 function rewriteNumericDate(text: string, fileOrder: DateOrder | null): string {
@@ -120,7 +133,10 @@ export function parseTimeField(
       `${fieldName} has an ambiguous day and month; write it as YYYY-MM-DD`,
     );
   }
-  const text = rewriteNumericDate(toPlainLine(fieldText), fileOrder);
+  const text = rewriteNumericDate(
+    rewriteSerialDate(toPlainLine(fieldText)),
+    fileOrder,
+  );
   const time =
     parseIsoTime(text, createIanaConverter(timezone)) ??
     parseSpelledTime(text, timezone);
