@@ -165,6 +165,17 @@ describe('recurrences', () => {
     });
   });
 
+  test('a running series omits its past DTSTART', () => {
+    const series = createVevent(
+      'DTSTART:20200705T190000Z',
+      'RRULE:FREQ=YEARLY',
+    );
+
+    expect(parseCalendar(series).events).toMatchObject([
+      { startsAt: new Date('2027-07-05T19:00Z') },
+    ]);
+  });
+
   test('a series whose next occurrence follows the range is not refused', () => {
     const series = createVevent(
       'DTSTART:20260105T190000Z',

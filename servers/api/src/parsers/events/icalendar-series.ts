@@ -35,7 +35,10 @@ function listPeriods(event: CalendarEvent, range: TimeRange): Period[] {
   const ruleStarts = event.rules.flatMap(rule =>
     expandRule(rule, start, { ...range, from }),
   );
-  const periods = [start, ...ruleStarts].map(time => ({
+  // DTSTART counts even if no rule matches it, but a running series must not be reported as ended.
+  const hasOldStart = ruleStarts.length > 0 && getInstant(start) < from;
+  const starts = hasOldStart ? ruleStarts : [start, ...ruleStarts];
+  const periods = starts.map(time => ({
     start: time,
     duration,
   }));
