@@ -58,7 +58,7 @@ function decodeEventCursor(cursor: string): EventSortKey {
   return { isOngoing, time: new Date(timeMs), id };
 }
 
-export function toCityEvent(row: EventRow, timezone: string): CityEvent {
+function toCityEvent(row: EventRow, timezone: string): CityEvent {
   return {
     ...row,
     startsAt: row.startsAt.toISOString(),

@@ -1,4 +1,5 @@
 import { compile } from 'html-to-text';
+import { toStorableLine } from './storable-text.utils';
 
 /** Their default formats would add capitals or quote marks, or join table cells. */
 const PLAIN_BLOCK_TAGS = [
@@ -26,12 +27,7 @@ export const convertHtmlToLines = compile({
   ],
 });
 
-/** Returns one line, without the characters that PostgreSQL cannot store. */
-export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ').trim();
-}
-
 /** Returns one line of plain text. */
 export function convertHtmlToText(html: string): string {
-  return collapseWhitespace(convertHtmlToLines(html));
+  return toStorableLine(convertHtmlToLines(html));
 }

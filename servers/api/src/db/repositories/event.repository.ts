@@ -22,7 +22,7 @@ interface EventFilter extends TimeRange {
 }
 
 /** Selects an EventRow. */
-export const EVENT_COLUMNS = `events.id, events.city_key AS "cityKey", events.title,
+const EVENT_COLUMNS = `events.id, events.city_key AS "cityKey", events.title,
   events.category_id AS "categoryId", events.description, events.venue_name AS "venueName",
   events.address, events.lat, events.lng, events.is_location_exact AS "isLocationExact",
   events.starts_at AS "startsAt", events.ends_at AS "endsAt", events.is_all_day AS "isAllDay",

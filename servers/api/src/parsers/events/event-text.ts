@@ -1,6 +1,7 @@
 import { isWebUrl } from '@cityvane/shared';
 import { decodeHTMLStrict } from 'entities';
-import { collapseWhitespace, convertHtmlToLines } from '../../utils/html.utils';
+import { convertHtmlToLines } from '../../utils/html.utils';
+import { toStorableLine } from '../../utils/storable-text.utils';
 
 const MAX_INPUT_LENGTH = 20_000;
 const MAX_LINE_LENGTH = 200;
@@ -37,7 +38,7 @@ export function toPlainText(text: string): string {
     : decodeHTMLStrict(input);
   return decodedText
     .split('\n')
-    .map(collapseWhitespace)
+    .map(toStorableLine)
     .filter(line => line !== '')
     .join('\n');
 }
@@ -56,7 +57,7 @@ export function summarizeDescription(
 ): string | null {
   const lines = description
     .split('\n')
-    .map(line => collapseWhitespace(line.replace(LINK_PATTERN, '')))
+    .map(line => toStorableLine(line.replace(LINK_PATTERN, '')))
     .filter(
       line => /[\p{L}\p{N}]/u.test(line) && !PAGE_CONTROL_PATTERN.test(line),
     )

@@ -17,7 +17,7 @@ import {
 } from './icalendar-component';
 
 /** Days follow the local calendar, and `exactMs` is elapsed time. */
-export interface Duration {
+interface Duration {
   dayCount: number;
   exactMs: number;
 }

@@ -1,7 +1,7 @@
 import type { EventCategoryId } from '@cityvane/shared';
 
 /** Comma-separated lists. Letter case, accents and a plural "s" do not matter. */
-export interface CategoryKeywords {
+interface CategoryKeywords {
   categoryId: EventCategoryId;
   /** Match whole words of a title or of a feed's category. */
   words: string;
