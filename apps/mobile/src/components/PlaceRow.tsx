@@ -1,0 +1,141 @@
+import type { PlaceLookup } from '@cityvane/shared';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PLACE_CATEGORY_STYLES } from '../constants/place-category.constants';
+import { SPACING } from '../constants/theme.constants';
+import { useCurrentTime } from '../contexts/CurrentTimeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useAppSelector } from '../store/store.hooks';
+import { getOpeningStatus } from '../utils/opening-status.utils';
+import { formatDistance } from '../utils/unit.utils';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { listPlaceBadges, PlaceBadges } from './PlaceBadges';
+import { Touchable } from './Touchable';
+
+export const PLACE_ROW_MIN_HEIGHT = 88;
+export const PLACE_TILE_SIZE = 56;
+
+interface PlaceRowProps {
+  place: PlaceLookup;
+  onPress(placeId: string): void;
+  /** The planned time for which `place` was fetched. */
+  referenceTime?: string;
+  /** Omits the opening status, which may have changed since `place` was fetched. */
+  isCached?: boolean;
+  /** A separate control at the trailing edge. */
+  trailing?: ReactNode;
+}
+
+/** The parent supplies the horizontal padding and the dividers. */
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  onPress,
+  referenceTime,
+  isCached = false,
+  trailing,
+}: PlaceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const units = useAppSelector(state => state.settings.units);
+  const currentTime = useCurrentTime();
+  const isLargeText = useIsLargeText();
+  const status = isCached
+    ? null
+    : getOpeningStatus(place, currentTime, referenceTime);
+  const rating = place.rating?.toFixed(1);
+  const distance =
+    place.distanceM === null ? null : formatDistance(place.distanceM, units);
+  const labelParts = [
+    place.name,
+    place.englishName,
+    place.categoryLabel,
+    status?.label,
+    rating ? t('places.ratingLabel', { rating }) : t('places.notRated'),
+    distance,
+    place.address,
+    ...listPlaceBadges(place).map(badge => badge.accessibilityLabel),
+  ];
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        testID="place-row"
+        label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => onPress(place.id)}
+        style={styles.target}
+      >
+        <IconTile
+          {...PLACE_CATEGORY_STYLES[place.categoryIds[0]]}
+          size={PLACE_TILE_SIZE}
+        />
+        <View style={styles.content}>
+          <View style={!isLargeText && styles.columns}>
+            <View style={styles.texts}>
+              <AppText variant="rowTitle">{place.name}</AppText>
+              {place.englishName !== null && (
+                <AppText>{place.englishName}</AppText>
+              )}
+              <View style={styles.statusLine}>
+                <AppText color="textMuted">
+                  {place.categoryLabel}
+                  {status && ' · '}
+                </AppText>
+                {status && (
+                  <AppText color={status.color}>{status.label}</AppText>
+                )}
+              </View>
+              <AppText variant="caption" color="textMuted">
+                {place.address}
+              </AppText>
+            </View>
+            <View
+              style={isLargeText ? styles.metricsLine : styles.metricsColumn}
+            >
+              {rating ? (
+                <AppText variant="rating">{rating}</AppText>
+              ) : (
+                <AppText
+                  variant="caption"
+                  color="textMuted"
+                  style={styles.notRated}
+                >
+                  {t('places.notRated')}
+                </AppText>
+              )}
+              {distance !== null && (
+                <AppText color="textMuted">{distance}</AppText>
+              )}
+            </View>
+          </View>
+          <PlaceBadges place={place} />
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACING.md,
+    minHeight: PLACE_ROW_MIN_HEIGHT,
+    paddingVertical: SPACING.gutter,
+  },
+  // The negative margin aligns the name's capitals with the top of the tile.
+  content: { flex: 1, gap: SPACING.xs, marginVertical: -2 },
+  columns: { flexDirection: 'row', gap: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  statusLine: { flexDirection: 'row', flexWrap: 'wrap' },
+  metricsColumn: { alignItems: 'flex-end', marginTop: -2 },
+  metricsLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+  },
+  notRated: { paddingTop: SPACING.xs, paddingBottom: 2 },
+});

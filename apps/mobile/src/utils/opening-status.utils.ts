@@ -1,0 +1,89 @@
+import { HOUR_MS, MINUTE_MS, type Place } from '@cityvane/shared';
+import { t } from 'i18next';
+import { formatDate, toLocalTime } from './time.utils';
+
+const CLOSING_SOON_MS = HOUR_MS;
+const OPENING_SOON_MS = 12 * HOUR_MS;
+
+type OpeningFields = Pick<
+  Place,
+  'openNow' | 'closesAt' | 'opensAt' | 'utcOffsetMinutes'
+>;
+
+export interface OpeningStatus {
+  label: string;
+  color: 'success' | 'warning' | 'textMuted';
+}
+
+function getRemainingMs(timestamp: string | null, time: Date): number {
+  return timestamp === null ? Infinity : Date.parse(timestamp) - time.getTime();
+}
+
+/** True if the place was open when it was fetched, and `time` is before its closing time. */
+export function isStillOpen(place: OpeningFields, time: Date): boolean {
+  return place.openNow === true && getRemainingMs(place.closesAt, time) > 0;
+}
+
+/**
+ * Returns the status at `referenceTime`, else at `currentTime`. Either may be past the
+ * `closesAt` or `opensAt` of the response.
+ */
+export function getOpeningStatus(
+  place: OpeningFields,
+  currentTime: Date,
+  referenceTime?: string,
+): OpeningStatus {
+  if (place.openNow === null) {
+    return { label: t('places.status.unknown'), color: 'textMuted' };
+  }
+  const isPlanned = referenceTime !== undefined;
+  const time = new Date(referenceTime ?? currentTime);
+  const hasOpened = getRemainingMs(place.opensAt, time) <= 0;
+  return hasOpened || isStillOpen(place, time)
+    ? getOpenStatus(place, time, isPlanned)
+    : getClosedStatus(place, time, isPlanned);
+}
+
+function getOpenStatus(
+  place: OpeningFields,
+  time: Date,
+  isPlanned: boolean,
+): OpeningStatus {
+  const remainingMs = getRemainingMs(place.closesAt, time);
+  if (remainingMs > CLOSING_SOON_MS) {
+    const label = t(
+      isPlanned ? 'places.status.openThen' : 'places.status.open',
+    );
+    return { label, color: 'success' };
+  }
+  // A countdown from a planned time would read as a countdown from now.
+  const label = isPlanned
+    ? t('places.status.closesAt', { time: formatChangeTime(place) })
+    : t('places.status.closesIn', {
+        minutes: Math.ceil(remainingMs / MINUTE_MS),
+      });
+  return { label, color: 'warning' };
+}
+
+function getClosedStatus(
+  place: OpeningFields,
+  time: Date,
+  isPlanned: boolean,
+): OpeningStatus {
+  const closedLabel = t(
+    isPlanned ? 'places.status.closedThen' : 'places.status.closed',
+  );
+  const label =
+    getRemainingMs(place.opensAt, time) <= OPENING_SOON_MS
+      ? t('places.status.opensAt', { time: formatChangeTime(place) })
+      : closedLabel;
+  return { label, color: 'textMuted' };
+}
+
+function formatChangeTime({
+  closesAt,
+  opensAt,
+  utcOffsetMinutes,
+}: OpeningFields): string {
+  return formatDate(toLocalTime(closesAt ?? opensAt, utcOffsetMinutes), 'time');
+}
