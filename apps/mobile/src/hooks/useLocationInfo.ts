@@ -22,6 +22,7 @@ export function useLocationInfo(
       }),
     enabled: point !== null,
     staleTime: STALE_TIMES.long,
-    ...getPersistenceOptions(10),
+    // Each position of the map's pin adds an entry, which must not evict the device's.
+    ...getPersistenceOptions(50),
   });
 }
