@@ -17,6 +17,7 @@ import { useAppTheme } from '../contexts/ThemeContext';
 import { useAccount } from '../hooks/useAccount';
 import { useDeviceLocationRefresh } from '../hooks/useDeviceLocationRefresh';
 import { useNotificationOpening } from '../hooks/useNotificationOpening';
+import { usePlannedTimeConversion } from '../hooks/usePlannedTimeConversion';
 import { useReconnect } from '../hooks/useReconnect';
 import { EventsScreen } from '../screens/EventsScreen';
 import { GuideScreen } from '../screens/GuideScreen';
@@ -49,6 +50,7 @@ export function MainTabNavigator(): ReactElement {
   useAccount();
   useDeviceLocationRefresh();
   useNotificationOpening();
+  usePlannedTimeConversion();
   useReconnect();
 
   return (

@@ -22,12 +22,15 @@ export interface SearchState {
   pickedPoint: PickedPoint | null;
   /** An ISO 8601 instant that replaces the current time while set. */
   referenceTime: string | null;
+  /** The UTC offset in which the user chose `referenceTime`. */
+  referenceOffsetMinutes: number | null;
 }
 
 const FREE_OPTIONS = {
   radiusM: FREE_RADIUS_M,
   pickedPoint: null,
   referenceTime: null,
+  referenceOffsetMinutes: null,
 };
 
 const initialState: SearchState = {

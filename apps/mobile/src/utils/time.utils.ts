@@ -28,6 +28,14 @@ export function getUtcOffsetMinutes(
     : location.utcOffsetMinutes;
 }
 
+/** Like `toLocalTime`, with the offset that applies at `location` at `instant`. */
+export function toLocationTime(
+  instant: ConfigType,
+  location: LocationInfo,
+): Dayjs {
+  return toLocalTime(instant, getUtcOffsetMinutes(location, instant));
+}
+
 /** Formats a result of `toLocalTime` as it is, and any other value in the phone's timezone. */
 export function formatDate(
   value: ConfigType,
