@@ -19,7 +19,7 @@ import { createPreviewConfig } from './server/preview-config';
 import { loadRealCity } from './server/real-city';
 import { seedContent, seedTestLogins } from './server/seed.service';
 
-const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 async function startPreview(
   config: DevConfig,

@@ -65,7 +65,7 @@ export const faultPlugin = fastifyPlugin<DevDependencies>(
       }
     });
 
-    app.addHook('preHandler', async request => {
+    app.addHook('onRequest', async request => {
       const route = findControlledRoute(request);
       if (route && state.controls[route.controlName] === 'unavailable') {
         throw new ApiError(
