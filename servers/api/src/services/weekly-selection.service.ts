@@ -4,8 +4,9 @@ import {
   claimDeliveries,
   deleteDelivery,
   deletePastDeliveries,
+  listSubscribers,
   listSubscriberTimezones,
-  listUndeliveredSubscribers,
+  listUndeliveredUserIds,
   listUpcomingEvents,
 } from '../db/repositories/weekly-selection.repository';
 import type { WorkerDependencies } from '../types/dependency.types';
@@ -16,8 +17,8 @@ import type {
   Subscriber,
 } from '../types/weekly-selection.types';
 import { getErrorMessage } from '../utils/error.utils';
-import { toLocalTime } from '../utils/timezone.utils';
 import { hasPremium } from '../utils/subscription.utils';
+import { toLocalTime } from '../utils/timezone.utils';
 import { checkPremium } from './billing-sync.service';
 import { createUnsubscribeUrl } from './unsubscribe.service';
 import {
@@ -32,11 +33,14 @@ import {
 const FRIDAY = 5;
 const DUE_HOUR = 10;
 const SELECTION_WINDOW_MS = 7 * DAY_MS;
-const SUBSCRIBER_PAGE_SIZE = 2000;
+const SUBSCRIBER_PAGE_SIZE = 200;
 const PUSH_TIMEOUT_MS = 30 * SECOND_MS;
 
-/** Deliveries that are claimed and sent together, and so the most that a killed worker loses. */
-const BATCH_SIZE = 20;
+/**
+ * Deliveries that are claimed in one commit and sent concurrently, and so the most that a killed
+ * worker loses. Each email takes a connection, and SMTP servers limit those per client.
+ */
+const BATCH_SIZES: Record<DeliveryChannel, number> = { push: 100, email: 20 };
 
 /** A user with both channels on counts twice. */
 interface DeliveryCounts {
@@ -151,18 +155,14 @@ async function sendToAudience(
   context: RunContext,
   audience: Audience,
 ): Promise<void> {
-  let page: Subscriber[] = [];
-  do {
-    page = await listUndeliveredSubscribers(
-      context.database,
-      audience,
-      page.at(-1)?.userId ?? null,
-      SUBSCRIBER_PAGE_SIZE,
-    );
-    for (const subscribers of chunk(page, BATCH_SIZE)) {
+  const { database } = context;
+  const userIds = await listUndeliveredUserIds(database, audience);
+  for (const pageUserIds of chunk(userIds, SUBSCRIBER_PAGE_SIZE)) {
+    const page = await listSubscribers(database, audience.channel, pageUserIds);
+    for (const subscribers of chunk(page, BATCH_SIZES[audience.channel])) {
       await sendBatch(context, audience, subscribers);
     }
-  } while (page.length === SUBSCRIBER_PAGE_SIZE);
+  }
 }
 
 /**

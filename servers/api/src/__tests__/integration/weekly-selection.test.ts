@@ -4,14 +4,11 @@ import { sendWeeklySelections } from '../../services/weekly-selection.service';
 import { createLogger } from '../../utils/logger.utils';
 import { putTopics } from '../helpers/account-requests';
 import { createBillingMock } from '../helpers/billing-mock';
-import {
-  insertCity,
-  insertPremiumUser,
-  VIENNA_CENTER,
-} from '../helpers/row-builders';
+import { insertEvent } from '../helpers/event-rows';
+import { insertCity, insertPremiumUser } from '../helpers/row-builders';
 import { createTestApp, createTestDependencies } from '../helpers/test-app';
 import { createTestClock, TEST_TIME } from '../helpers/test-clock';
-import { insertRow, setUpDatabase } from '../helpers/test-database';
+import { setUpDatabase } from '../helpers/test-database';
 
 /** Friday, 10:00 in Vienna. */
 const DUE_TIME = '2027-02-05T09:00:00Z';
@@ -19,18 +16,13 @@ const EMAIL_ONLY = { weeklyPushEnabled: false, weeklyEmailEnabled: true };
 const { database } = await setUpDatabase();
 
 function insertConcert(title, columns = {}) {
-  return insertRow(database, 'events', {
+  return insertEvent(database, {
     id: title,
     title,
-    city_key: 'vienna',
     category_id: 'music',
     starts_at: '2027-02-06T19:00:00Z',
-    is_all_day: false,
-    ...VIENNA_CENTER,
-    is_location_exact: true,
     venue_name: 'Blue Cellar',
     price_text: '€12',
-    source_name: 'Blue Cellar',
     source_url: 'https://cellar.example/jazz',
     ...columns,
   });

@@ -9,7 +9,7 @@ CREATE TABLE topic_preferences (
   CHECK (num_nulls(lat, lng, area_label) IN (0, 3))
 );
 
-CREATE INDEX topic_preferences_timezone_index ON topic_preferences (timezone, user_id);
+CREATE INDEX topic_preferences_timezone_index ON topic_preferences (timezone);
 
 -- A row exists while the weekly notification is on. It ends with the session that registered it.
 CREATE TABLE push_registrations (

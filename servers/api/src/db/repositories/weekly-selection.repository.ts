@@ -24,22 +24,32 @@ export async function listSubscriberTimezones(
   return rows.map(row => row.timezone);
 }
 
-/** Returns one page, in user id order, of the audience's users who have no delivery yet. */
-export async function listUndeliveredSubscribers(
+export async function listUndeliveredUserIds(
   database: Queryable,
   { channel, timezone, weekStart }: Audience,
-  afterUserId: string | null,
-  limit: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ userId: string }>(
+    `SELECT user_id AS "userId" FROM (${ENABLED_PREFERENCES[channel]}) AS preferences
+     WHERE timezone = $2
+     EXCEPT
+     SELECT user_id FROM weekly_deliveries WHERE channel = $1 AND week_start = $3
+     ORDER BY "userId"`,
+    [channel, timezone, weekStart],
+  );
+  return rows.map(row => row.userId);
+}
+
+export async function listSubscribers(
+  database: Queryable,
+  channel: DeliveryChannel,
+  userIds: string[],
 ): Promise<Subscriber[]> {
   const { rows } = await database.query<Subscriber>(
     `SELECT destination, category_ids AS "categoryIds", lat, lng, area_label AS "areaLabel",
        ${SUBSCRIPTION_COLUMNS}
      FROM (${ENABLED_PREFERENCES[channel]}) AS preferences LEFT JOIN subscriptions USING (user_id)
-     WHERE timezone = $2 AND ($4::uuid IS NULL OR user_id > $4)
-       AND NOT EXISTS (SELECT FROM weekly_deliveries
-                       WHERE user_id = preferences.user_id AND channel = $1 AND week_start = $3)
-     ORDER BY user_id LIMIT $5`,
-    [channel, timezone, weekStart, afterUserId, limit],
+     WHERE user_id = ANY($1)`,
+    [userIds],
   );
   return rows;
 }

@@ -26,10 +26,11 @@ export type EventSelector = (criteria: SelectionCriteria) => CandidateEvent[];
 function toCandidateEvent(event: UpcomingEvent, now: Date): CandidateEvent {
   const localStart = toLocalTime(event.startsAt, event.timezone);
   return {
-    ...event,
     normalizedTitle: normalizeName(event.title),
     startDate: event.startsAt < now ? null : localStart.format('YYYY-MM-DD'),
     timeText: formatEventTime(event, now),
+    // With the spread first, V8 gives each object its own shape, and selection is much slower.
+    ...event,
   };
 }
 
