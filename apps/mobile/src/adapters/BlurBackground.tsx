@@ -8,9 +8,7 @@ export function BlurBackground(): ReactElement {
   return (
     <BlurView
       style={StyleSheet.absoluteFill}
-      blurType={
-        colorScheme === 'dark' ? 'chromeMaterialDark' : 'chromeMaterialLight'
-      }
+      blurType={colorScheme === 'dark' ? 'dark' : 'xlight'}
       reducedTransparencyFallbackColor={colors.background}
     />
   );

@@ -95,17 +95,22 @@ export function NativeMap({
             coordinate={toLatLng(city)}
             title={city.name}
             titleVisibility="adaptive"
+            stopPropagation
             accessibilityLabel={city.name}
             pinColor={colors.success}
+            displayPriority="low"
             onPress={() => onPinChange({ lat: city.lat, lng: city.lng })}
           />
         </Fragment>
       ))}
       <Marker
         draggable
+        stopPropagation
         coordinate={toLatLng(pin)}
         accessibilityLabel={pinLabel}
         pinColor={colors.accent}
+        // Apple Maps hides the lower of two overlapping markers.
+        displayPriority="high"
         zIndex={1}
         onDragEnd={event => placePin(event.nativeEvent.coordinate)}
       />
