@@ -47,6 +47,8 @@ export function LandLayer({ viewport, size }: LandLayerProps): ReactElement {
   const originY = viewport.origin.y * worldSize;
   const [left, right] = snapToTiles(originX, size.width / scale, worldSize);
   const [top, bottom] = snapToTiles(originY, size.height / scale, worldSize);
+  const offsetX = (left - originX) * scale;
+  const offsetY = (top - originY) * scale;
 
   const landPath = useMemo(
     () => createLandPath(worldSize, { left, top, right, bottom }),
@@ -54,13 +56,7 @@ export function LandLayer({ viewport, size }: LandLayerProps): ReactElement {
   );
 
   return (
-    <G
-      transform={[
-        { scale },
-        { translateX: left - originX },
-        { translateY: top - originY },
-      ]}
-    >
+    <G transform={[scale, 0, 0, scale, offsetX, offsetY]}>
       <Path
         d={landPath}
         fill={colors.mapLand}
