@@ -1,0 +1,117 @@
+import { createTemporaryDatabase } from '@cityvane/dev/database/database-server';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import {
+  lockTable,
+  WAIT_OPTIONS,
+  waitForBlockedQuery,
+} from '../helpers/database-locks';
+import { startDatabaseProxy } from '../helpers/database-proxy';
+import {
+  startEntryProcess,
+  startServerProcess,
+} from '../helpers/entry-process';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database, databaseUrl } = await setUpDatabase();
+
+async function getPlacesStatus({ origin }) {
+  const response = await fetch(`${origin}/places?lat=48.2&lng=16.37`);
+  await response.text();
+  return response.status;
+}
+
+/** Sends more requests at once than the pool has connections, and returns the distinct statuses. */
+async function sendConcurrentRequests(server) {
+  const statuses = await Promise.all(
+    Array.from({ length: 30 }, () => getPlacesStatus(server)),
+  );
+  return [...new Set(statuses)];
+}
+
+test.each(['server.ts', 'worker.ts'])(
+  '%s refuses to start without its database',
+  async fileName => {
+    const proxy = await startDatabaseProxy(databaseUrl);
+    proxy.setMode('disconnect');
+
+    const entry = startEntryProcess(fileName, { DATABASE_URL: proxy.url });
+
+    expect(await entry.exitCode).toBe(1);
+    expect(entry.getOutput()).toMatch(
+      /^Cannot connect to PostgreSQL.*\n.*DATABASE_URL.*\n$/,
+    );
+  },
+);
+
+test.each(['server.ts', 'worker.ts'])(
+  '%s refuses to start with pending migrations',
+  async fileName => {
+    const emptyDatabase = await createTemporaryDatabase();
+    onTestFinished(emptyDatabase.drop);
+
+    const entry = startEntryProcess(fileName, {
+      DATABASE_URL: emptyDatabase.url,
+    });
+
+    expect(await entry.exitCode).toBe(1);
+    expect(entry.getOutput()).toContain('npm run operator -- migrate');
+  },
+);
+
+test('the server answers 503 when its connections drop under load, and then recovers', async () => {
+  const proxy = await startDatabaseProxy(databaseUrl);
+  const server = await startServerProcess({ DATABASE_URL: proxy.url });
+  const unlockTable = await lockTable(database, 'places');
+  const statuses = sendConcurrentRequests(server);
+  await waitForBlockedQuery(database);
+
+  proxy.setMode('disconnect');
+  expect(await statuses).toEqual([503]);
+
+  await unlockTable();
+  proxy.setMode('forward');
+  expect(await getPlacesStatus(server)).toBe(200);
+});
+
+test('the server answers 503 when PostgreSQL terminates a query’s connection', async () => {
+  const server = await startServerProcess({ DATABASE_URL: databaseUrl });
+  await lockTable(database, 'places');
+  const status = getPlacesStatus(server);
+  await waitForBlockedQuery(database);
+
+  await database.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+
+  expect(await status).toBe(503);
+});
+
+test('the server answers 503 while the database does not respond, and then recovers', async () => {
+  const proxy = await startDatabaseProxy(databaseUrl);
+  const server = await startServerProcess({ DATABASE_URL: proxy.url });
+  await getPlacesStatus(server);
+
+  proxy.setMode('discard');
+  expect(await sendConcurrentRequests(server)).toEqual([503]);
+
+  proxy.setMode('forward');
+  await expect.poll(() => getPlacesStatus(server), WAIT_OPTIONS).toBe(200);
+});
+
+test('SIGTERM lets a request in flight finish', async () => {
+  const server = await startServerProcess({ DATABASE_URL: databaseUrl });
+  const unlockTable = await lockTable(database, 'places');
+  const status = getPlacesStatus(server);
+  await waitForBlockedQuery(database);
+
+  server.child.kill('SIGTERM');
+  await vi.waitFor(
+    () => expect(fetch(`${server.origin}/health`)).rejects.toThrow(),
+    WAIT_OPTIONS,
+  );
+  await unlockTable();
+
+  expect(await status).toBe(200);
+  expect(await server.exitCode).toBe(0);
+});
