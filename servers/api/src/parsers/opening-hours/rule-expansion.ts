@@ -38,30 +38,31 @@ function resolveTime(time: TimeOfDay, day: Day, dayOffset = 0): number {
 }
 
 /** After an open end, the state is unknown until the rule's next span, else the next morning. */
-function getOpenEndLimit(openEnd: number, rule: OpeningRule, day: Day): number {
-  const nextSpanStart = rule.timeSpans
-    .map(span => resolveTime(span.start, day))
-    .find(start => start > openEnd);
+function getOpenEndLimit(openEnd: number, spans: Interval[], day: Day): number {
+  const nextSpan = spans.find(span => span.start > openEnd);
   const nextMorning = day.calendar.getInstant(day.index + 1, MORNING_MINUTES);
-  return nextSpanStart ?? Math.max(nextMorning, openEnd + MIN_OPEN_END_MS);
+  return nextSpan?.start ?? Math.max(nextMorning, openEnd + MIN_OPEN_END_MS);
 }
 
 function expandRule(rule: OpeningRule, day: Day): IntervalsByState {
-  const { calendar, index } = day;
   const intervals = createIntervalsByState();
   if (rule.timeSpans.length === 0) {
     intervals[rule.state].push({
-      start: calendar.getInstant(index, 0),
-      end: calendar.getInstant(index + 1, 0),
+      start: day.calendar.getInstant(day.index, 0),
+      end: day.calendar.getInstant(day.index + 1, 0),
     });
   }
-  for (const span of rule.timeSpans) {
-    const end = resolveTime(span.end, day, span.endsNextDay ? 1 : 0);
-    intervals[rule.state].push({ start: resolveTime(span.start, day), end });
+  const spans = rule.timeSpans.map(span => ({
+    start: resolveTime(span.start, day),
+    end: resolveTime(span.end, day, span.endsNextDay ? 1 : 0),
+    hasOpenEnd: span.hasOpenEnd,
+  }));
+  for (const span of spans) {
+    intervals[rule.state].push(span);
     if (span.hasOpenEnd) {
       intervals[rule.state === 'closed' ? 'closed' : 'unknown'].push({
-        start: end,
-        end: getOpenEndLimit(end, rule, day),
+        start: span.end,
+        end: getOpenEndLimit(span.end, spans, day),
       });
     }
   }

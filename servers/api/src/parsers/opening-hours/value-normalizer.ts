@@ -29,6 +29,9 @@ const MISSING_RULE_SEPARATOR = new RegExp(
   'g',
 );
 
+/** The library loops forever on a year that a Date cannot hold. */
+const LONG_NUMBER = /\d{5}/;
+
 type Replacement = [pattern: RegExp, replacement: string];
 
 /** Spellings that the library rejects or misreads. */
@@ -68,9 +71,11 @@ function applyReplacements(value: string, replacements: Replacement[]): string {
 
 /** Detects spans such as `9:00-5:00` and `5:00-10:00pm`, where an hour may be a.m. or p.m. */
 function hasAmbiguousHour(value: string): boolean {
-  const spans = value.matchAll(
-    /(?<![\d:])(\d\d?)(?::\d\d)? ?- ?([3-9]|1[01])(?::\d\d)?(?![\d:]) ?(?:([ap])\.?m)?/g,
-  );
+  const spans = value
+    .toLowerCase()
+    .matchAll(
+      /(?<![\d:])(\d\d?)(?::\d\d)? ?- ?([3-9]|1[01])(?::\d\d)?(?![\d:]) ?(?:([ap])\.?m)?/g,
+    );
   return [...spans].some(([, startText, endText, meridiem]) => {
     const startHour = Number(startText);
     const endHour = Number(endText);
@@ -87,15 +92,13 @@ export function normalizeValue(
   value: string,
   holidayRegion: HolidayRegion,
 ): string | null {
+  const text = value.normalize('NFKC');
   // PostgreSQL cannot store a NUL character.
-  if (value.length > MAX_VALUE_LENGTH || value.includes('\0')) {
+  if (text.length > MAX_VALUE_LENGTH || text.includes('\0')) {
     return null;
   }
-  const correctedValue = applyReplacements(
-    value.normalize('NFKC'),
-    CORRECTIONS,
-  );
-  if (hasAmbiguousHour(correctedValue.toLowerCase())) {
+  const correctedValue = applyReplacements(text, CORRECTIONS);
+  if (LONG_NUMBER.test(correctedValue) || hasAmbiguousHour(correctedValue)) {
     return null;
   }
   const formattedValue = applyReplacements(correctedValue, FORMATTING);
