@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../constants/theme.constants';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface DetailHeaderCardProps extends PropsWithChildren {
+  title: string;
+}
+
+/** Follows DetailBanner or a carousel, whose lower edge it covers. */
+export function DetailHeaderCard({
+  title,
+  children,
+}: DetailHeaderCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <AppText variant="title" role="heading" selectable>
+        {title}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+});

@@ -1,0 +1,89 @@
+import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_HEIGHTS, SPACING, type Tone } from '../constants/theme.constants';
+import { AppText } from './AppText';
+import { Icon, type IconDefinition } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+interface InfoRowProps {
+  icon: IconDefinition;
+  tone?: Tone;
+  text: string;
+  caption?: string;
+  /** A badge after the texts, or below them when it does not fit. */
+  accessory?: ReactNode;
+  onPress?(): void;
+  /** "link" if `onPress` leaves the app. */
+  role?: 'button' | 'link';
+}
+
+export function InfoRow({
+  icon,
+  tone = 'accent',
+  text,
+  caption,
+  accessory,
+  onPress,
+  role = 'button',
+}: InfoRowProps): ReactElement {
+  const content = (
+    <>
+      <IconTile icon={icon} tone={tone} size={36} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText variant="label">{text}</AppText>
+          {caption !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {caption}
+            </AppText>
+          )}
+        </View>
+        {accessory}
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role={role}
+      label={caption === undefined ? text : `${text}, ${caption}`}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+      <Icon
+        icon={role === 'link' ? faArrowUpRightFromSquare : faChevronRight}
+        size={12}
+        color="textMuted"
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_HEIGHTS.settingsRow,
+    paddingVertical: SPACING.sm,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,74 @@
+import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  useCallback,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '../../components/AppButton';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { PlaceRowSkeleton } from '../../components/PlaceRowSkeleton';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import {
+  useSetPaywallRequest,
+  type PremiumFeature,
+} from '../../contexts/PaywallContext';
+import { useAccount, useIsSignedIn } from '../../hooks/useAccount';
+
+interface PremiumGateProps extends PropsWithChildren {
+  feature: PremiumFeature;
+}
+
+/** Without Premium, replaces `children` with a description and opens the Paywall on each visit. */
+export function PremiumGate({
+  feature,
+  children,
+}: PremiumGateProps): ReactNode {
+  const isSignedIn = useIsSignedIn();
+  const { data: account, error, refetch } = useAccount();
+
+  function renderFallback(): ReactElement {
+    if (account || !isSignedIn) {
+      return <LockedState feature={feature} />;
+    }
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <PlaceRowSkeleton />
+    );
+  }
+
+  return account?.isPremium ? (
+    children
+  ) : (
+    <ScreenScrollView>{renderFallback()}</ScreenScrollView>
+  );
+}
+
+function LockedState({ feature }: PremiumGateProps): ReactElement {
+  const { t } = useTranslation();
+  const setPaywallRequest = useSetPaywallRequest();
+  const openPaywall = useCallback(
+    () => setPaywallRequest({ feature }),
+    [feature, setPaywallRequest],
+  );
+  useFocusEffect(openPaywall);
+
+  return (
+    <EmptyState
+      icon={faCrown}
+      tone="premium"
+      title={t('paywall.lockedTitle')}
+      message={t(`paywall.features.${feature}.description`)}
+    >
+      <AppButton
+        label={t('common.seePremium')}
+        tone="premium"
+        onPress={openPaywall}
+      />
+    </EmptyState>
+  );
+}
