@@ -1,17 +1,22 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError, isOfflineError } from '../utils/error.utils';
 import { AppButton } from './AppButton';
 import { EmptyState } from './EmptyState';
 
-interface ErrorStateProps {
+interface ErrorStateProps extends PropsWithChildren {
   error: unknown;
   onRetry(): void;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+/** The children are further actions. */
+export function ErrorState({
+  error,
+  onRetry,
+  children,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = isOfflineError(error);
   return (
@@ -24,6 +29,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       message={describeError(error)}
     >
       <AppButton label={t('common.retry')} onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADII, SPACING } from '../constants/theme.constants';
+import { MIN_HEIGHTS, RADII, SPACING } from '../constants/theme.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const COMPACT_INSET = (MIN_HEIGHTS.touchTarget - MIN_HEIGHTS.chip) / 2;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for a screen reader. */
@@ -11,6 +13,8 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   selectedValue: Value;
   onSelect(value: Value): void;
+  /** Draws the control as high as a chip, inside touch targets of the full height. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,11 +23,17 @@ export function SegmentedControl<Value extends string | number>({
   options,
   selectedValue,
   onSelect,
+  isCompact = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[isCompact ? styles.compactRow : styles.track, style]}
+    >
+      {isCompact && <View style={[styles.track, styles.compactTrack]} />}
       {options.map(option => {
         const isSelected = option.value === selectedValue;
         return (
@@ -33,10 +43,14 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={styles.target}
+            style={[styles.target, isCompact && styles.compactTarget]}
           >
             <View
-              style={[styles.segment, isSelected && styles.selectedSegment]}
+              style={[
+                styles.segment,
+                isCompact && styles.compactSegment,
+                isSelected && styles.selectedSegment,
+              ]}
             >
               <AppText
                 variant="label"
@@ -70,6 +84,20 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.input,
     borderWidth: 1,
     borderColor: colors.surface,
+  },
+  compactRow: { flexDirection: 'row' },
+  compactTrack: {
+    position: 'absolute',
+    top: COMPACT_INSET,
+    bottom: COMPACT_INSET,
+    width: '100%',
+    borderRadius: RADII.chip,
+  },
+  compactTarget: { paddingHorizontal: 0, paddingVertical: COMPACT_INSET },
+  compactSegment: {
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.chip,
+    borderColor: 'transparent',
   },
   selectedSegment: {
     borderColor: colors.controlBorder,

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { HomeScreen } from '../screens/HomeScreen';
+import { PlaceListTitle } from '../screens/PlaceList/PlaceListTitle';
 import { PlaceListScreen } from '../screens/PlaceListScreen';
 import { STACK_SCREEN_OPTIONS } from './navigation.theme';
 import type { HomeStackParams } from './navigation.types';
@@ -15,7 +16,11 @@ export function HomeNavigator(): ReactElement {
         component={HomeScreen}
         options={{ headerShown: false }}
       />
-      <HomeStack.Screen name="PlaceList" component={PlaceListScreen} />
+      <HomeStack.Screen
+        name="PlaceList"
+        component={PlaceListScreen}
+        options={{ headerTitle: () => <PlaceListTitle /> }}
+      />
     </HomeStack.Navigator>
   );
 }

@@ -1,3 +1,33 @@
-export function HomeScreen(): null {
-  return null;
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { TabScreen } from '../components/TabScreen';
+import { useWeather } from '../hooks/useWeather';
+import type { HomeStackParams } from '../navigation/navigation.types';
+import { HomeContent } from './Home/HomeContent';
+import { HomeHeader } from './Home/HomeHeader';
+import { HomeSkeleton } from './Home/HomeSkeleton';
+import { PlannedTimeBar } from './shared/PlannedTimeBar';
+import { SearchPointGate } from './shared/SearchPointGate';
+
+export function HomeScreen({
+  navigation,
+}: NativeStackScreenProps<HomeStackParams, 'Home'>): ReactElement {
+  // Outside the gate, so that the weather loads in parallel with the location.
+  const weatherResult = useWeather();
+  return (
+    <TabScreen>
+      <HomeHeader />
+      <PlannedTimeBar />
+      <SearchPointGate skeleton={<HomeSkeleton />}>
+        {(point, location) => (
+          <HomeContent
+            point={point}
+            location={location}
+            weatherResult={weatherResult}
+            onOpenList={() => navigation.navigate('PlaceList')}
+          />
+        )}
+      </SearchPointGate>
+    </TabScreen>
+  );
 }

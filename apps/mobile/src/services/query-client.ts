@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -12,6 +16,9 @@ export const ACCOUNT_QUERY_KEY = ['account'];
 
 /** The suffix is the format version: a change to a persisted response's shape needs a new one. */
 export const QUERY_CACHE_KEY = 'cityvane.queries.v1';
+
+/** Bounds the cache's size, and the requests that refresh a restored list page by page. */
+const MAX_PERSISTED_PAGE_COUNT = 3;
 
 focusManager.setEventListener(setFocused => {
   const subscription = AppState.addEventListener('change', status =>
@@ -42,16 +49,33 @@ export function getPersistenceOptions(maxCount: number): {
   return { gcTime: Infinity, meta: { maxPersistedCount: maxCount } };
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function limitPageCount(data: unknown): unknown {
+  return isInfiniteData(data)
+    ? {
+        pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+      }
+    : data;
+}
+
 function serializeNewestQueries(client: PersistedClient): string {
   const newestFirst = [...client.clientState.queries].sort(
     (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
-  const queries = newestFirst.filter(query => {
+  const keptQueries = newestFirst.filter(query => {
     const sameKind = newestFirst.filter(
       other => other.queryKey[0] === query.queryKey[0],
     );
     return sameKind.indexOf(query) < Number(query.meta?.maxPersistedCount);
   });
+  const queries = keptQueries.map(query => ({
+    ...query,
+    state: { ...query.state, data: limitPageCount(query.state.data) },
+  }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 

@@ -19,6 +19,10 @@ function getRemainingMs(timestamp: string | null, time: Date): number {
   return timestamp === null ? Infinity : Date.parse(timestamp) - time.getTime();
 }
 
+export function hasOpenedOrClosed(place: OpeningFields, time: Date): boolean {
+  return getRemainingMs(place.closesAt ?? place.opensAt, time) <= 0;
+}
+
 /** True if the place was open when it was fetched, and `time` is before its closing time. */
 export function isStillOpen(place: OpeningFields, time: Date): boolean {
   return place.openNow === true && getRemainingMs(place.closesAt, time) > 0;

@@ -36,6 +36,15 @@ export function toLocationTime(
   return toLocalTime(instant, getUtcOffsetMinutes(location, instant));
 }
 
+/** Also true for an `instant` that far in the future, as after the clock was set back. */
+export function isOlderThan(
+  instant: ConfigType,
+  maxAgeMs: number,
+  currentTime: Date,
+): boolean {
+  return Math.abs(dayjs(currentTime).diff(instant)) > maxAgeMs;
+}
+
 /** Formats a result of `toLocalTime` as it is, and any other value in the phone's timezone. */
 export function formatDate(
   value: ConfigType,

@@ -1,4 +1,5 @@
 import { MINUTE_MS, type WeatherSnapshot } from '@cityvane/shared';
+import { isOlderThan } from './time.utils';
 
 const MAX_WEATHER_AGE_MS = 30 * MINUTE_MS;
 
@@ -7,11 +8,7 @@ export function getValidWeather(
   snapshot: WeatherSnapshot,
   currentTime: Date,
 ): WeatherSnapshot | null {
-  // The difference is negative after the clock was set back.
-  const ageMs = Math.abs(
-    currentTime.getTime() - Date.parse(snapshot.fetchedAt),
-  );
-  if (ageMs > MAX_WEATHER_AGE_MS) {
+  if (isOlderThan(snapshot.fetchedAt, MAX_WEATHER_AGE_MS, currentTime)) {
     return null;
   }
   const { change } = snapshot;

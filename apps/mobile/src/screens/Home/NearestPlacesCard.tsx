@@ -1,0 +1,103 @@
+import type { PlacesQuery } from '@cityvane/shared';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppButton } from '../../components/AppButton';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { HeadingRow } from '../../components/HeadingRow';
+import { PlaceRow } from '../../components/PlaceRow';
+import { PlaceRowSkeleton } from '../../components/PlaceRowSkeleton';
+import { TextButton } from '../../components/TextButton';
+import { SPACING } from '../../constants/theme.constants';
+import { useOpenPlace } from '../../hooks/useOpenPlace';
+import type { PlacesResult } from '../../hooks/usePlaces';
+import { useRadiusText } from '../../hooks/useRadiusText';
+import { describeError } from '../../utils/error.utils';
+
+const NEAREST_PLACE_COUNT = 3;
+
+interface NearestPlacesCardProps {
+  query: PlacesQuery;
+  placesResult: PlacesResult;
+  onSeeAll(): void;
+}
+
+export function NearestPlacesCard({
+  query,
+  placesResult: { list, error, refetch },
+  onSeeAll,
+}: NearestPlacesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const openPlace = useOpenPlace();
+  const radius = useRadiusText();
+  // These are set on the place list, so Home would otherwise apply them unseen.
+  const filterNames = [
+    query.wheelchair && t('places.wheelchairLabels.yes'),
+    query.diet && t(`places.diets.${query.diet}`),
+  ].filter(Boolean);
+
+  function renderContent(): ReactNode {
+    if (!list && error) {
+      return (
+        <View style={styles.notice}>
+          <AppText color="textMuted">{describeError(error)}</AppText>
+          <AppButton
+            label={t('common.retry')}
+            variant="tinted"
+            onPress={refetch}
+          />
+        </View>
+      );
+    }
+    if (!list) {
+      return <PlaceRowSkeleton rowCount={NEAREST_PLACE_COUNT} />;
+    }
+    if (list.places.length === 0) {
+      return (
+        <AppText color="textMuted" style={styles.notice}>
+          {t(
+            query.openNow ? 'places.empty.noneOpen' : 'places.empty.noneListed',
+            { radius },
+          )}
+        </AppText>
+      );
+    }
+    return list.places.slice(0, NEAREST_PLACE_COUNT).map(place => (
+      <Fragment key={place.id}>
+        <Divider />
+        <PlaceRow
+          place={place}
+          onPress={openPlace}
+          referenceTime={query.referenceTime}
+          isCached={list.isCached}
+        />
+      </Fragment>
+    ));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <HeadingRow
+        title={t('home.nearest.title', {
+          category: t(`places.categories.${query.category ?? 'all'}`),
+        })}
+      >
+        <TextButton label={t('home.nearest.seeAll')} onPress={onSeeAll} />
+      </HeadingRow>
+      {filterNames.length > 0 && (
+        <AppText variant="caption" color="textMuted" style={styles.filters}>
+          {t('home.nearest.filters', { names: filterNames.join(', ') })}
+        </AppText>
+      )}
+      {renderContent()}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  filters: { marginTop: -SPACING.sm, marginBottom: SPACING.md },
+  notice: { gap: SPACING.md, marginBottom: SPACING.gutter },
+});

@@ -1,0 +1,18 @@
+import { PLACE_CATEGORY_IDS, type PlaceCategoryId } from '@cityvane/shared';
+import { faLayerGroup } from '@fortawesome/free-solid-svg-icons/faLayerGroup';
+import { t } from 'i18next';
+import type { ChipOption } from '../components/ChipSelector';
+import { PLACE_CATEGORY_STYLES } from '../constants/place-category.constants';
+
+/** Returns a chip for all places, whose value is null, and one for each category. */
+export function listCategoryOptions(): ChipOption<PlaceCategoryId | null>[] {
+  return [
+    { value: null, label: t('places.categories.all'), icon: faLayerGroup },
+    ...PLACE_CATEGORY_IDS.map(id => ({
+      value: id,
+      label: t(`places.categories.${id}`),
+      icon: PLACE_CATEGORY_STYLES[id].icon,
+      iconColor: PLACE_CATEGORY_STYLES[id].tone,
+    })),
+  ];
+}

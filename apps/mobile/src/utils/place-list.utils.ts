@@ -1,0 +1,35 @@
+import {
+  getDistanceM,
+  type Page,
+  type Place,
+  type PlacesQuery,
+} from '@cityvane/shared';
+import { isStillOpen } from './opening-status.utils';
+
+/** A place appears on two pages when its rating changed between the requests. */
+export function listUniquePlaces(pages: Page<Place>[]): Place[] {
+  const places = pages.flatMap(page => page.data);
+  return [...new Map(places.map(place => [place.id, place])).values()];
+}
+
+/** Adapts places that were fetched for another point to the point and sort of `query`. */
+export function updateDistances(places: Place[], query: PlacesQuery): Place[] {
+  const updatedPlaces = places.map(place => ({
+    ...place,
+    distanceM: Math.round(getDistanceM(query, place)),
+  }));
+  return query.sort === 'rating'
+    ? updatedPlaces
+    : updatedPlaces.sort((a, b) => a.distanceM - b.distanceM);
+}
+
+/** Removes from an Open now list the places that have closed since it was fetched. */
+export function applyOpenFilter(
+  places: Place[],
+  openNow: boolean | undefined,
+  currentTime: Date,
+): Place[] {
+  return openNow
+    ? places.filter(place => isStillOpen(place, currentTime))
+    : places;
+}
