@@ -7,11 +7,14 @@ import { readPbfFeatures } from '../parsers/osm/pbf.parser';
 import { collectPlaces } from '../parsers/osm/place-collection';
 import { isPbfSource } from '../parsers/osm/place-format';
 import { parsePlaceJson } from '../parsers/osm/place-json.parser';
+import type { SourceEntry } from '../types/city.types';
 import type {
   CityTransaction,
+  ImportContext,
   SkippedRecord,
   SourceImporter,
 } from '../types/import.types';
+import type { PlaceCollection } from '../types/place-import.types';
 import { publishPlaces } from './place-import/place-publication';
 import { assertMostPlacesRemain } from './place-import/removal-guard';
 import type { Venue } from './place-import/venue-merge';
@@ -30,15 +33,21 @@ function listDuplicateRecords(
     }));
 }
 
+async function readPlaces({
+  city,
+  entry,
+  filePath,
+  readText,
+}: ImportContext<SourceEntry>): Promise<PlaceCollection> {
+  const features = isPbfSource(entry)
+    ? readPbfFeatures(filePath)
+    : parsePlaceJson(await readText());
+  return collectPlaces(features, city);
+}
+
 export const importPlaces: SourceImporter = async context => {
   const { transaction, city, sourceId } = context;
-  const features = isPbfSource(context.entry)
-    ? readPbfFeatures(context.filePath)
-    : parsePlaceJson(await context.readText());
-  const { places, neighbourhoods, skippedRecords } = await collectPlaces(
-    features,
-    city,
-  );
+  const { places, neighbourhoods, skippedRecords } = await readPlaces(context);
 
   await lockPlaces(transaction);
   await deleteNeighbourhoods(transaction, [sourceId]);

@@ -19,9 +19,13 @@ const RING = [
 ];
 const CENTER = { lat: 11, lng: 22 };
 
+function listFeatures(text) {
+  return [...parsePlaceJson(text)];
+}
+
 function parseFeature(feature) {
   const geometry = { type: 'Point', coordinates: [22, 11] };
-  return parsePlaceJson(
+  return listFeatures(
     JSON.stringify({ features: [{ geometry, properties: tags, ...feature }] }),
   )[0];
 }
@@ -49,7 +53,7 @@ describe('Overpass JSON', () => {
       { type: 'way', id: 2, nodes: [0, 1] },
       ...CORNER_NODES,
     ];
-    expect(parsePlaceJson(JSON.stringify({ elements }))).toMatchObject([
+    expect(listFeatures(JSON.stringify({ elements }))).toMatchObject([
       { point: CENTER },
     ]);
   });
@@ -59,7 +63,7 @@ describe('Overpass JSON', () => {
       elements: [],
       remark: 'runtime error: Query timed out',
     });
-    expect(() => parsePlaceJson(text)).toThrow(
+    expect(() => listFeatures(text)).toThrow(
       'incomplete: runtime error: Query timed out',
     );
   });
@@ -130,6 +134,6 @@ describe('an unusable file', () => {
     ['{"hourly": {}}', 'neither the "elements"'],
     ['null', 'neither the "elements"'],
   ])('%s is rejected with "%s"', (text, message) => {
-    expect(() => parsePlaceJson(text)).toThrow(message);
+    expect(() => listFeatures(text)).toThrow(message);
   });
 });

@@ -32,15 +32,18 @@ function findIdProperty(properties: OsmTags): string | undefined {
   return id && elementType && /^\d+$/.test(id) ? `${elementType}/${id}` : id;
 }
 
-export function parseGeoJsonFeatures(features: unknown[]): OsmFeature[] {
-  return features.map(toObject).map(({ id, geometry, properties }) => {
+/** Yields one feature at a time, so that a large file's tags are not in memory twice. */
+export function* parseGeoJsonFeatures(
+  features: unknown[],
+): Generator<OsmFeature> {
+  for (const { id, geometry, properties } of features.map(toObject)) {
     // osmtogeojson can nest the tags in a property of their own.
     const tags = Object.assign(
       toOsmTags(properties),
       toOsmTags(toObject(properties).tags),
     );
     const point = getGeometryCenter(geometry);
-    return {
+    yield {
       id:
         toOsmTags({ id }).id ??
         findIdProperty(tags) ??
@@ -48,5 +51,5 @@ export function parseGeoJsonFeatures(features: unknown[]): OsmFeature[] {
       tags,
       point,
     };
-  });
+  }
 }

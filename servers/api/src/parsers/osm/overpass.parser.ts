@@ -51,19 +51,21 @@ function listMemberPoints(
 }
 
 /** Elements without tags only give coordinates to the ways and relations that refer to them. */
-export function parseOverpassElements(values: unknown[]): OsmFeature[] {
+export function* parseOverpassElements(
+  values: unknown[],
+): Generator<OsmFeature> {
   const elements = values.map(toObject);
   const elementIndex: ElementIndex = new Map(
     elements.map(element => [toElementId(element.type, element.id), element]),
   );
-  return elements
-    .filter(element => 'tags' in element)
-    .map(element => ({
+  for (const element of elements.filter(({ tags }) => tags !== undefined)) {
+    yield {
       id: toElementId(element.type, element.id),
       tags: toOsmTags(element.tags),
       point:
         getCenter(listInlinePoints(element)) ??
         getCenter(listWayNodePoints(element, elementIndex)) ??
         getCenter(listMemberPoints(element, elementIndex)),
-    }));
+    };
+  }
 }

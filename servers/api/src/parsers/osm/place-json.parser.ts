@@ -5,7 +5,7 @@ import { toObject } from './json-value';
 import { parseOverpassElements } from './overpass.parser';
 
 /** Parses Overpass JSON or GeoJSON. Both use the extension .json, so the content decides. */
-export function parsePlaceJson(text: string): OsmFeature[] {
+export function parsePlaceJson(text: string): Iterable<OsmFeature> {
   const document = toObject(parseJson(text));
   const { elements, features, remark, type } = document;
   // Overpass answers 200 with partial data when a query runs out of time or memory.
