@@ -63,6 +63,13 @@ describe('parseCityFile', () => {
     expect(city.countryCode).toBe('NO');
   });
 
+  it.each([
+    ['no-break spaces', createYaml().replaceAll(' ', '\u00a0')],
+    ['carriage returns', createYaml().replaceAll('\n', '\r')],
+  ])('reads a file with %s', (_, text) => {
+    expect(parseCityFile(text, '/city.yml')).toEqual(parseOslo());
+  });
+
   it('reads a single alias without brackets', () => {
     expect(parseOslo({ aliases: 'Christiania' }).aliases).toEqual([
       'Christiania',

@@ -88,6 +88,7 @@ describe('parseDecimal', () => {
     ['8,5', 8.5],
     [' −79,38 ', -79.38],
     ['.5', 0.5],
+    ['８．５', 8.5],
     ['8.50E+00', 8.5],
   ])('reads %j as %d', (text, expected) => {
     expect(parseDecimal(text)).toBe(expected);

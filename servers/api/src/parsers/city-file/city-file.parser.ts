@@ -36,7 +36,9 @@ function normalizeValue(key: unknown, value: unknown): unknown {
 
 function parseYaml(text: string): unknown {
   const lineCounter = new LineCounter();
-  const document = parseDocument(text, {
+  // Text that was copied from a web page has no-break spaces.
+  const plainText = text.replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
+  const document = parseDocument(plainText, {
     // Every scalar stays text, so `countryCode: NO` and `region: 09` mean what they say.
     schema: 'failsafe',
     merge: true,

@@ -5,6 +5,10 @@ const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d{1,2})?$/i;
  * There is no thousands separator, because ratings and coordinates are below 1,000.
  */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.trim().replace(',', '.').replace('−', '-');
+  const normalizedText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(',', '.')
+    .replace('−', '-');
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : null;
 }

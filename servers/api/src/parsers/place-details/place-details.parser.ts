@@ -1,5 +1,6 @@
 import { isWebUrl } from '@cityvane/shared';
 import type { SkippedRecord } from '../../types/import.types';
+import { toStorableLine } from '../../utils/storable-text.utils';
 import { parseCsvTable, type CsvRow } from '../csv/csv-table.parser';
 import { parseDecimal } from '../csv/decimal.parser';
 
@@ -11,6 +12,7 @@ const OPTIONAL_COLUMNS = [
   'photoSourceUrl',
 ] as const;
 const PRICE_LEVELS = [1, 2, 3, 4];
+const NO_VALUE_PATTERN = /^(|[-–—]|#?n\/a)$/i;
 
 type Column = 'placeId' | (typeof OPTIONAL_COLUMNS)[number];
 
@@ -39,13 +41,15 @@ function findSkipReason(values: Record<Column, string>): string | null {
   if (!values.placeId) {
     return 'no placeId';
   }
-  if (values.rating && parseRating(values.rating) === null) {
+  const rating = parseRating(values.rating);
+  if (rating === null && !NO_VALUE_PATTERN.test(values.rating)) {
     return 'rating is not a number from 0 to 10';
   }
-  if (values.price && parsePrice(values.price) === null) {
+  const price = parsePrice(values.price);
+  if (price === null && !NO_VALUE_PATTERN.test(values.price)) {
     return 'price is not 1, 2, 3 or 4';
   }
-  return values.rating || values.price || values.photo
+  return rating !== null || price !== null || values.photo
     ? null
     : 'no rating, price or photo';
 }
@@ -57,7 +61,7 @@ function toDetailRow({ lineNumber, values }: CsvRow<Column>): PlaceDetailRow {
     rating: parseRating(values.rating),
     price: parsePrice(values.price),
     photo: values.photo || null,
-    photoCredit: values.photoCredit || null,
+    photoCredit: toStorableLine(values.photoCredit) || null,
     photoSourceUrl: isWebUrl(values.photoSourceUrl)
       ? values.photoSourceUrl
       : null,
