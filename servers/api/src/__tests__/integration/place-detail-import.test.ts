@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createCityDirectory,
   createFeature,
@@ -74,6 +74,7 @@ describe('ratings and prices', () => {
       '\uFEFFOur ratings;;\r\n;;\r\nPLACEID;Rating;Price\r\nnode/1;8,5;2,0\r\n',
     ],
     ['currency signs', 'placeId,rating,price\nnode/1,8.5,€€\n'],
+    ['rows with n/a', 'placeId,rating,price\nnode/1,8.5,-\nnode/1,N/A,2\n'],
     ['two rows', 'placeId,rating,price\nnode/1,8.5,\nnode/1,,2\n'],
     ['the id of a merged duplicate', 'placeId,rating,price\nway/2,8.5,2\n'],
   ])('are read from %s', async (_, csv) => {
@@ -209,6 +210,28 @@ describe('photos', () => {
 
     expect(statusCodes).toEqual([]);
     expect(await getPhotoIds()).toHaveLength(1);
+  });
+
+  it('are no longer requested from a host that has timed out', async () => {
+    const requestedPaths = [];
+    const origin = await startSourceServer(request => {
+      requestedPaths.push(request.url);
+      vi.advanceTimersByTime(60_000);
+    });
+    const rows = [1, 2, 3, 4, 5].map(
+      number => `node/1,${origin}/${number}.png\n`,
+    );
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => vi.useRealTimers());
+
+    const report = await createCity().syncDetails(
+      `placeId,photo\n${rows.join('')}`,
+    );
+
+    expect(report.skipSummaries).toMatchObject([
+      { reason: expect.stringContaining('timeout'), count: 5 },
+    ]);
+    expect(requestedPaths).not.toContain('/5.png');
   });
 
   it('are never read from local files for a downloaded CSV', async () => {

@@ -12,6 +12,7 @@ import type { ImportContext } from '../../types/import.types';
 import { getErrorMessage } from '../../utils/error.utils';
 import { hashContent } from '../../utils/hash.utils';
 import { resolveLocation } from '../../utils/source-location.utils';
+import { isDownloadTimeout } from '../sync/source-download';
 import { getFileVersion, withSourceFile } from '../sync/source-file';
 import { PHOTO_LIMITS } from '../sync/source-limits';
 
@@ -28,6 +29,7 @@ export interface PhotoResult {
 interface LoadedPhoto extends PhotoResult {
   /** Set when `photo` is not stored yet. */
   content?: Buffer;
+  isTimeout?: boolean;
 }
 
 async function loadPhoto(
@@ -55,7 +57,12 @@ async function loadPhoto(
     );
     return { file, ...loadedPhoto };
   } catch (error) {
-    return { file, photo: storedPhoto, error: getErrorMessage(error) };
+    return {
+      file,
+      photo: storedPhoto,
+      error: getErrorMessage(error),
+      isTimeout: isDownloadTimeout(error),
+    };
   }
 }
 
@@ -73,12 +80,24 @@ export async function storePhotos(
   const storedByLocation = new Map(
     storedPhotos.map(photo => [photo.location, photo]),
   );
+  // A host that hangs would otherwise cost one timeout per photo.
+  const timeoutErrorByHost = new Map<string, string | undefined>();
 
   async function loadReference(reference: string): Promise<LoadedPhoto> {
     const location = resolveLocation(reference, csvLocation);
-    return location
-      ? loadPhoto(location, storedByLocation.get(location), isForced)
-      : { error: 'the URL is not a valid http or https URL' };
+    if (!location) {
+      return { error: 'the URL is not a valid http or https URL' };
+    }
+    const storedPhoto = storedByLocation.get(location);
+    const host = isWebUrl(location) ? new URL(location).host : '';
+    if (timeoutErrorByHost.has(host) && (isForced || !storedPhoto)) {
+      return { photo: storedPhoto, error: timeoutErrorByHost.get(host) };
+    }
+    const loadedPhoto = await loadPhoto(location, storedPhoto, isForced);
+    if (loadedPhoto.isTimeout) {
+      timeoutErrorByHost.set(host, loadedPhoto.error);
+    }
+    return loadedPhoto;
   }
 
   const results = new Map<string, PhotoResult>();

@@ -9,7 +9,13 @@ import { assertSizeWithinLimit, type SourceLimits } from './source-limits';
 /** Less than this per `stallTimeoutMs` is a stall, so a server cannot drip bytes forever. */
 const MIN_PROGRESS_BYTES = 50_000;
 
-export interface DownloadMetadata {
+class DownloadTimeoutError extends Error {}
+
+export function isDownloadTimeout(error: unknown): boolean {
+  return error instanceof Error && error.cause instanceof DownloadTimeoutError;
+}
+
+interface DownloadMetadata {
   charset: string | null;
   validators: CacheValidators;
 }
@@ -60,7 +66,7 @@ function startDownloadMonitor({
   const stallTimer = setInterval(() => {
     if (byteCount - byteCountAtLastCheck < MIN_PROGRESS_BYTES) {
       controller.abort(
-        new Error(
+        new DownloadTimeoutError(
           `timeout, the server sent almost nothing for ${stallTimeoutMs / SECOND_MS} s`,
         ),
       );
@@ -69,7 +75,7 @@ function startDownloadMonitor({
   }, stallTimeoutMs);
   const totalTimer = setTimeout(() => {
     controller.abort(
-      new Error(
+      new DownloadTimeoutError(
         `timeout, the response did not end within ${totalTimeoutMs / SECOND_MS} s`,
       ),
     );
