@@ -2,33 +2,22 @@ import { compact, uniq } from 'es-toolkit';
 import { runInImportSession } from '../db/import-session';
 import { upsertCity } from '../db/repositories/city-import.repository';
 import { findCity } from '../db/repositories/city.repository';
-import { listCityPlaceIds } from '../db/repositories/place-import.repository';
-import {
-  findSource,
-  listCitySources,
-  upsertSources,
-} from '../db/repositories/source.repository';
-import {
-  SOURCE_KINDS,
-  type City,
-  type CityFile,
-  type SourceKind,
-} from '../types/city.types';
+import { findSource } from '../db/repositories/source.repository';
+import { SOURCE_KINDS, type City, type CityFile } from '../types/city.types';
 import type { CoreDependencies } from '../types/dependency.types';
 import type {
   Source,
   SourceOutcome,
   SourceReport,
 } from '../types/source.types';
-import { getErrorMessage } from '../utils/error.utils';
 import { getSourceLabel } from '../utils/source-location.utils';
 import { normalizeName } from '../utils/text.utils';
 import {
   refreshCityGuide,
   type GuideRefreshResult,
 } from './guide-generation.service';
-import { assertMostPlacesRemain } from './place-import/removal-guard';
 import { readCityFile } from './sync/city-file-reader';
+import { syncSourceList } from './sync/source-list-sync';
 import { syncSource, type SyncContext } from './sync/source-sync';
 
 export interface SyncProgress extends Pick<SourceReport, 'kind' | 'label'> {
@@ -50,86 +39,6 @@ export interface SyncReport {
   sources: SourceReport[];
   /** Null in a dry run. */
   guide: GuideRefreshResult | null;
-}
-
-function toReport(source: Source, outcome: SourceOutcome): SourceReport {
-  return { kind: source.kind, label: getSourceLabel(source), ...outcome };
-}
-
-async function removeUnlistedSources(
-  context: SyncContext,
-  kind: SourceKind,
-  unlistedSources: Source[],
-  guardedPlaceIds: string[],
-): Promise<SourceOutcome> {
-  // Loaded on demand, like the importers that it uses.
-  const { removeSources } = await import('./sync/source-removal');
-  try {
-    await context.runAtomically(async () => {
-      await removeSources(context, kind, unlistedSources);
-      await assertMostPlacesRemain(context.transaction, guardedPlaceIds);
-    });
-    return { status: 'removed' };
-  } catch (error) {
-    return {
-      status: 'failed',
-      error: `no longer in the city file, but ${getErrorMessage(error)}`,
-    };
-  }
-}
-
-/** Imports the listed sources of one kind before it removes the others, so a rename loses nothing. */
-async function syncSourcesOfKind(
-  context: SyncContext,
-  cityFile: CityFile,
-  kind: SourceKind,
-  onSourceStart: (source: Source) => void,
-): Promise<SourceReport[]> {
-  const { transaction, city, isForced } = context;
-  const sources = await upsertSources(
-    transaction,
-    city.key,
-    cityFile.sources.filter(source => source.kind === kind),
-  );
-  const unlistedSources = (await listCitySources(transaction, city.key)).filter(
-    source =>
-      source.kind === kind && !sources.some(({ id }) => id === source.id),
-  );
-  const isGuarded =
-    kind === 'places' && unlistedSources.length > 0 && !isForced;
-  const guardedPlaceIds = isGuarded
-    ? await listCityPlaceIds(transaction, city.key)
-    : [];
-
-  const reports: SourceReport[] = [];
-  // A source that has never loaded may be a mistyped path of an unlisted one.
-  let suspectedTypo: Source | undefined;
-  for (const source of sources) {
-    onSourceStart(source);
-    const outcome = await syncSource(context, source);
-    reports.push(toReport(source, outcome));
-    if (outcome.status === 'failed' && !source.lastSuccessAt) {
-      suspectedTypo = source;
-    }
-  }
-  if (unlistedSources.length === 0) {
-    return reports;
-  }
-  const outcome: SourceOutcome = suspectedTypo
-    ? {
-        status: 'failed',
-        error: `no longer in the city file, but kept until ${getSourceLabel(suspectedTypo)} loads`,
-      }
-    : await removeUnlistedSources(
-        context,
-        kind,
-        unlistedSources,
-        guardedPlaceIds,
-      );
-  return [
-    ...reports,
-    ...unlistedSources.map(source => toReport(source, outcome)),
-  ];
 }
 
 async function syncCityFile(
@@ -158,7 +67,7 @@ async function syncCityFile(
   const reports: SourceReport[] = [];
   for (const kind of SOURCE_KINDS) {
     reports.push(
-      ...(await syncSourcesOfKind(context, cityFile, kind, reportProgress)),
+      ...(await syncSourceList(context, cityFile, kind, reportProgress)),
     );
   }
   return reports;

@@ -2,13 +2,13 @@ import { onTestFinished, vi } from 'vitest';
 
 export const WAIT_OPTIONS = { timeout: 50_000, interval: 100 };
 
-/** Resolves when a query in `database` is blocked by a lock. */
-export async function waitForBlockedQuery(database) {
+/** Resolves when `queryCount` queries in `database` are blocked by a lock. */
+export async function waitForBlockedQuery(database, queryCount = 1) {
   await vi.waitUntil(async () => {
     const { rowCount } = await database.query(
       `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
-    return rowCount > 0;
+    return rowCount >= queryCount;
   }, WAIT_OPTIONS);
 }
 

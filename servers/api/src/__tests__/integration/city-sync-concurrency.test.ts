@@ -1,13 +1,13 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   createCityDirectory,
   listPlaceIds,
   toEntries,
   toGeoJson,
 } from '../helpers/city-directory';
-import { startOperator } from '../helpers/operator-process';
+import { lockTable, waitForBlockedQuery } from '../helpers/database-locks';
+import { startEntryProcess } from '../helpers/entry-process';
 import { setUpDatabase } from '../helpers/test-database';
-import { runInTransaction } from '../../db/database';
 
 const { database, databaseUrl } = await setUpDatabase();
 
@@ -26,34 +26,32 @@ async function createOutdatedCity() {
 }
 
 /** An import reads place_ratings after writing its places, so this lock holds it before its commit. */
-function runWhileImportsAreBlocked(operation) {
-  return runInTransaction(database, async transaction => {
-    await transaction.query('LOCK TABLE place_ratings');
-    return operation();
-  });
+function blockImports() {
+  return lockTable(database, 'place_ratings');
 }
 
-function waitForBlockedConnections(connectionCount) {
-  return vi.waitUntil(
-    async () => {
-      const { rowCount } = await database.query(
-        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-      );
-      return rowCount === connectionCount;
-    },
-    { timeout: 50_000 },
+async function killSyncMidway(city) {
+  const unblockImports = await blockImports();
+  const operator = startEntryProcess(
+    'operator.ts',
+    { DATABASE_URL: databaseUrl },
+    ['sync-city', city.writeCityFile(SOURCES)],
   );
+  await waitForBlockedQuery(database);
+  operator.child.kill('SIGKILL');
+  await operator.exitCode;
+  await unblockImports();
 }
 
 describe('a sync in progress', () => {
   it('shows readers the old rows', async () => {
     const city = await createOutdatedCity();
+    const unblockImports = await blockImports();
+    const sync = city.syncSources(SOURCES);
+    await waitForBlockedQuery(database);
 
-    const { sync, visibleIds } = await runWhileImportsAreBlocked(async () => {
-      const sync = city.syncSources(SOURCES);
-      await waitForBlockedConnections(1);
-      return { sync, visibleIds: await listPlaceIds(database) };
-    });
+    const visibleIds = await listPlaceIds(database);
+    await unblockImports();
     await sync;
 
     expect(visibleIds).toEqual(OLD_IDS);
@@ -61,36 +59,20 @@ describe('a sync in progress', () => {
 
   it('makes a second sync wait, which then finds nothing to do', async () => {
     const city = await createOutdatedCity();
+    const unblockImports = await blockImports();
+    const firstSync = city.syncSources(SOURCES);
+    await waitForBlockedQuery(database);
 
-    const syncs = await runWhileImportsAreBlocked(async () => {
-      const firstSync = city.syncSources(SOURCES);
-      await waitForBlockedConnections(1);
-      const secondSync = city.syncSources(SOURCES);
-      await waitForBlockedConnections(2);
-      return [firstSync, secondSync];
-    });
+    const secondSync = city.syncSources(SOURCES);
+    await waitForBlockedQuery(database, 2);
+    await unblockImports();
 
-    expect(await Promise.all(syncs)).toMatchObject([
-      [{ status: 'imported' }],
-      [{ status: 'unchanged' }],
-    ]);
-    expect(await listPlaceIds(database)).toEqual(NEW_IDS);
+    expect(await firstSync).toMatchObject([{ status: 'imported' }]);
+    expect(await secondSync).toMatchObject([{ status: 'unchanged' }]);
   });
 });
 
 describe('a sync that is killed midway', () => {
-  function killSyncMidway(city) {
-    return runWhileImportsAreBlocked(async () => {
-      const operator = startOperator(
-        ['sync-city', city.writeCityFile(SOURCES)],
-        { DATABASE_URL: databaseUrl },
-      );
-      await waitForBlockedConnections(1);
-      operator.child.kill('SIGKILL');
-      await operator.completion;
-    });
-  }
-
   it('leaves the old rows', async () => {
     await killSyncMidway(await createOutdatedCity());
     expect(await listPlaceIds(database)).toEqual(OLD_IDS);

@@ -7,10 +7,9 @@ import {
   toEntries,
   toGeoJson,
 } from '../helpers/city-directory';
-import { startOperator } from '../helpers/operator-process';
+import { startEntryProcess } from '../helpers/entry-process';
 import { sendGetRequest } from '../helpers/place-helpers';
 import { insertUser, VIENNA_CENTER } from '../helpers/row-builders';
-import { TEST_ENVIRONMENT } from '../helpers/test-app';
 import { setUpDatabase } from '../helpers/test-database';
 
 const { database, databaseUrl } = await setUpDatabase();
@@ -23,32 +22,33 @@ const FILES = {
   ),
 };
 
-function runOperator(commandArguments, environment) {
-  return startOperator(commandArguments, {
-    ...environment,
-    DATABASE_URL: databaseUrl,
-  }).completion;
+async function runOperator(commandArguments, environment) {
+  const operator = startEntryProcess(
+    'operator.ts',
+    { DATABASE_URL: databaseUrl, ...environment },
+    commandArguments,
+  );
+  return { exitCode: await operator.exitCode, output: operator.getOutput() };
 }
 
 async function runOnEmptyDatabase(commandArguments) {
   const emptyDatabase = await createTemporaryDatabase();
   onTestFinished(emptyDatabase.drop);
-  return startOperator(commandArguments, { DATABASE_URL: emptyDatabase.url })
-    .completion;
+  return runOperator(commandArguments, { DATABASE_URL: emptyDatabase.url });
 }
 
 describe('on an empty database', () => {
   it('migrate applies the migrations', async () => {
     expect(await runOnEmptyDatabase(['migrate'])).toMatchObject({
       exitCode: 0,
-      stdout: expect.stringContaining('Applied 001_create_cities'),
+      output: expect.stringContaining('Applied 001_create_cities'),
     });
   });
 
   it('another command asks for migrate', async () => {
     expect(await runOnEmptyDatabase(['show-status'])).toMatchObject({
       exitCode: 1,
-      stderr: expect.stringContaining('npm run operator -- migrate'),
+      output: expect.stringContaining('npm run operator -- migrate'),
     });
   });
 });
@@ -63,7 +63,7 @@ describe('sync-city', () => {
       }),
     ).toMatchObject({
       exitCode: 0,
-      stdout: expect.stringContaining(
+      output: expect.stringContaining(
         'places a.json: 2 imported, 1 skipped\n    1 × private (node/3)',
       ),
     });
@@ -75,7 +75,7 @@ describe('sync-city', () => {
     });
     expect(await runOperator(['sync-city', cityFilePath])).toMatchObject({
       exitCode: 1,
-      stdout: expect.stringContaining(
+      output: expect.stringContaining(
         'missing.json: FAILED: the file does not exist',
       ),
     });
@@ -85,12 +85,12 @@ describe('sync-city', () => {
     const cityFilePath = createCityDirectory(database, FILES).writeCityFile({
       places: toEntries('a.json'),
     });
-    const { stdout } = await runOperator([
+    const { output } = await runOperator([
       'sync-city',
       cityFilePath,
       '--dry-run',
     ]);
-    expect(stdout).toContain('2 imported');
+    expect(output).toContain('2 imported');
     expect(await listPlaceIds(database)).toEqual([]);
   });
 });
@@ -100,8 +100,8 @@ describe('show-status', () => {
     await createCityDirectory(database, FILES).syncSources({
       places: toEntries('a.json', 'missing.json'),
     });
-    const { stdout } = await runOperator(['show-status']);
-    expect(stdout.trimEnd().split('\n')).toEqual([
+    const { output } = await runOperator(['show-status']);
+    expect(output.trimEnd().split('\n')).toEqual([
       'Vienna (vienna): 2 places, 50% with hours, 0 events',
       '  places a.json: 2 imported, 1 skipped, 50% with hours',
       '    last success: 2027-02-03T11:00:00.000Z',
@@ -122,7 +122,7 @@ describe('remove-city', () => {
   it('names an unknown key', async () => {
     expect(await runOperator(['remove-city', 'veinna'])).toMatchObject({
       exitCode: 1,
-      stderr: expect.stringContaining('No city has the key "veinna"'),
+      output: expect.stringContaining('No city has the key "veinna"'),
     });
   });
 });
@@ -146,18 +146,16 @@ describe('refresh-guides', () => {
     await createCityDirectory(database).syncSources({});
     expect(await runOperator(['refresh-guides'])).toMatchObject({
       exitCode: 0,
-      stdout: expect.stringContaining('guide vienna: no sections'),
+      output: expect.stringContaining('guide vienna: no sections'),
     });
   });
 });
 
 describe('send-weekly-push', () => {
   it('prints its counts', async () => {
-    expect(
-      await runOperator(['send-weekly-push'], TEST_ENVIRONMENT),
-    ).toMatchObject({
+    expect(await runOperator(['send-weekly-push'])).toMatchObject({
       exitCode: 0,
-      stdout: '0 sent, 0 skipped, 0 failed.\n',
+      output: '0 sent, 0 skipped, 0 failed.\n',
     });
   });
 });
