@@ -79,6 +79,19 @@ function serializeNewestQueries(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+const discardedQueries = new WeakSet<object>();
+
+/**
+ * Empties the cache. `clear()` removes one query at a time, and each removal starts a write of the
+ * remaining ones, so they are all excluded from persistence first.
+ */
+export function discardQueries(queryClient: QueryClient): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    discardedQueries.add(query);
+  }
+  queryClient.clear();
+}
+
 export type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
 
 export function createPersistOptions(storage: CacheStorage): PersistOptions {
@@ -94,7 +107,8 @@ export function createPersistOptions(storage: CacheStorage): PersistOptions {
       // The default would drop a query's data after a failed refetch, when it is needed most.
       shouldDehydrateQuery: query =>
         query.meta?.maxPersistedCount !== undefined &&
-        query.state.data !== undefined,
+        query.state.data !== undefined &&
+        !discardedQueries.has(query),
     },
   };
 }

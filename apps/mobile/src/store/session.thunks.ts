@@ -1,5 +1,9 @@
-import type { Session } from '@cityvane/shared';
-import { ACCOUNT_QUERY_KEY, QUERY_CACHE_KEY } from '../services/query-client';
+import type { Account, Session } from '@cityvane/shared';
+import {
+  ACCOUNT_QUERY_KEY,
+  discardQueries,
+  QUERY_CACHE_KEY,
+} from '../services/query-client';
 import { resetSearch } from './search.slice';
 import { setToken } from './session.slice';
 import type { AppThunk } from './store';
@@ -12,10 +16,23 @@ export function startSession({ token, account }: Session): AppThunk {
   };
 }
 
+/** Caches the account from a mutation's response, unless its session has ended since the request. */
+export function cacheAccount(account: Account): AppThunk {
+  return async (_dispatch, getState, { queryClient }) => {
+    // A request that started before the mutation would restore the old state.
+    await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+    const sessionAccount =
+      queryClient.getQueryData<Account>(ACCOUNT_QUERY_KEY) ?? account;
+    if (getState().session.token !== null && sessionAccount.id === account.id) {
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+    }
+  };
+}
+
 /** Removes the token and everything that was fetched with it. */
 export function endSession(): AppThunk {
   return async (dispatch, _getState, { dependencies, queryClient }) => {
-    queryClient.clear();
+    discardQueries(queryClient);
     dispatch(setToken(null));
     dispatch(resetSearch());
     await Promise.all([
