@@ -50,8 +50,12 @@ export function RootNavigator(): ReactElement {
         <RootStack.Group screenOptions={{ title: '' }}>
           <RootStack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
           <RootStack.Screen name="EventDetail" component={EventDetailScreen} />
-          <RootStack.Screen name="SignIn" component={SignInScreen} />
         </RootStack.Group>
+        <RootStack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={{ title: t('signIn.title') }}
+        />
         <RootStack.Screen
           name="Topics"
           component={TopicsScreen}

@@ -1,3 +1,57 @@
-export function SignInScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { Logo } from '../components/Logo';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import { SPACING } from '../constants/theme.constants';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useSignInForm } from '../hooks/useSignInForm';
+import type { RootScreenProps } from '../navigation/navigation.types';
+import { SignInForm } from './shared/SignInForm';
+
+export function SignInScreen({
+  navigation,
+}: RootScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useSignInForm(() => navigation.goBack());
+  const frame = useSafeAreaFrame();
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      onLayout={event =>
+        setHeaderHeight(frame.height - event.nativeEvent.layout.height)
+      }
+      style={styles.screen}
+    >
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {!isShortScreen && !isLargeText && (
+          <View style={styles.introduction}>
+            <Logo size={64} />
+            <AppText variant="screenTitle" role="heading">
+              {t(form.sentCode ? 'signIn.codeHeadline' : 'signIn.headline')}
+            </AppText>
+          </View>
+        )}
+        <SignInForm form={form} />
+      </ScreenScrollView>
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: SPACING.sm },
+  introduction: {
+    alignItems: 'center',
+    gap: SPACING.gutter,
+    marginTop: SPACING.gutter,
+  },
+});
