@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -17,6 +17,8 @@ interface AppButtonProps {
   variant?: 'filled' | 'tinted' | 'plain';
   tone?: Tone;
   icon?: IconDefinition;
+  /** A badge after the label. */
+  accessory?: ReactNode;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -29,6 +31,7 @@ export function AppButton({
   variant = 'filled',
   tone = 'accent',
   icon,
+  accessory,
   isDisabled = false,
   isBusy = false,
   style,
@@ -57,6 +60,7 @@ export function AppButton({
       <AppText variant="rowTitle" color={contentColor} style={styles.label}>
         {label}
       </AppText>
+      {accessory}
     </Touchable>
   );
 }

@@ -1,3 +1,93 @@
-export function PaywallSheet(): null {
-  return null;
+import type { PlanId } from '@cityvane/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../components/BottomSheet';
+import {
+  usePaywallRequest,
+  type PaywallRequest,
+} from '../contexts/PaywallContext';
+import { useIsSignedIn } from '../hooks/useAccount';
+import { useBillingPlans } from '../hooks/useBillingPlans';
+import { useCheckout } from '../hooks/useCheckout';
+import { useReceiptRetry } from '../hooks/useReceipts';
+import { useSignInForm } from '../hooks/useSignInForm';
+import { PaywallFooter } from './Paywall/PaywallFooter';
+import { PaywallOffer } from './Paywall/PaywallOffer';
+import { PlanPicker } from './Paywall/PlanPicker';
+import { usePaywallVisibility } from './Paywall/usePaywallVisibility';
+import { SignInForm } from './shared/SignInForm';
+
+export function PaywallSheet(): ReactElement | null {
+  const request = usePaywallRequest();
+  useReceiptRetry();
+  return request && <RequestedPaywall {...request} />;
+}
+
+function RequestedPaywall({
+  feature,
+  onUnlocked,
+}: PaywallRequest): ReactElement {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const checkout = useCheckout();
+  const { isVisible, closeSheet, completeRequest } =
+    usePaywallVisibility(onUnlocked);
+  const { data: plans = [], isLoading } = useBillingPlans();
+  const [planId, setPlanId] = useState<PlanId>('yearly');
+  const selectedPlan = plans.find(plan => plan.id === planId) ?? plans.at(0);
+  const [signInStep, setSignInStep] = useState<{ nextAction?(): void } | null>(
+    null,
+  );
+  const signInForm = useSignInForm(() => {
+    setSignInStep(null);
+    signInStep?.nextAction?.();
+  });
+
+  function runSignedIn(nextAction: () => void): void {
+    if (isSignedIn) {
+      nextAction();
+    } else {
+      setSignInStep({ nextAction });
+    }
+  }
+
+  if (signInStep) {
+    return (
+      <BottomSheet
+        title={t('paywall.signInTitle')}
+        isVisible={isVisible}
+        onClose={() => setSignInStep(null)}
+        onHidden={completeRequest}
+      >
+        <SignInForm form={signInForm} />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      title={t('paywall.title')}
+      isVisible={isVisible}
+      onClose={closeSheet}
+      onHidden={completeRequest}
+      footer={
+        <PaywallFooter
+          checkout={checkout}
+          plan={selectedPlan}
+          onPurchase={id => runSignedIn(() => checkout.purchasePlan(id))}
+          onRestore={() => runSignedIn(checkout.restorePurchase)}
+          onSignIn={() => setSignInStep({})}
+          onContinue={closeSheet}
+        />
+      }
+    >
+      <PaywallOffer feature={feature}>
+        <PlanPicker
+          plans={plans}
+          isLoading={isLoading}
+          selectedId={selectedPlan?.id}
+          onSelect={setPlanId}
+        />
+      </PaywallOffer>
+    </BottomSheet>
+  );
 }

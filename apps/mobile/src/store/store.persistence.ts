@@ -1,6 +1,7 @@
 import type { Coordinates } from '@cityvane/shared';
 import type { AppDependencies, CacheStorage } from '../types/dependency.types';
 import { updateLocation } from './location.slice';
+import { addUnsentReceipts, type UnsentReceiptsState } from './receipt.slice';
 import { updateSearch, type SearchState } from './search.slice';
 import { setToken } from './session.slice';
 import { updateSettings, type SettingsState } from './settings.slice';
@@ -13,13 +14,20 @@ interface StoredState {
   settings: SettingsState;
   search: SearchState;
   devicePoint: Coordinates | null;
+  unsentReceipts: UnsentReceiptsState;
 }
 
-function serializeState({ settings, search, location }: RootState): string {
+function serializeState({
+  settings,
+  search,
+  location,
+  unsentReceipts,
+}: RootState): string {
   const storedState: StoredState = {
     settings,
     search,
     devicePoint: location.devicePoint,
+    unsentReceipts,
   };
   return JSON.stringify(storedState);
 }
@@ -30,10 +38,12 @@ async function restoreState(
 ): Promise<void> {
   const json = await cacheStorage.getItem(STATE_CACHE_KEY);
   if (json !== null) {
-    const { settings, search, devicePoint }: StoredState = JSON.parse(json);
+    const { settings, search, devicePoint, unsentReceipts }: StoredState =
+      JSON.parse(json);
     store.dispatch(updateSettings(settings));
     store.dispatch(updateSearch(search));
     store.dispatch(updateLocation({ devicePoint }));
+    store.dispatch(addUnsentReceipts(unsentReceipts));
   }
 }
 

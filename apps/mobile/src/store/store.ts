@@ -9,12 +9,14 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 import type { AppDependencies } from '../types/dependency.types';
 import { locationSlice } from './location.slice';
+import { receiptSlice } from './receipt.slice';
 import { searchSlice } from './search.slice';
 import { sessionSlice } from './session.slice';
 import { settingsSlice } from './settings.slice';
 
 const rootReducer = combineSlices(
   locationSlice,
+  receiptSlice,
   searchSlice,
   sessionSlice,
   settingsSlice,

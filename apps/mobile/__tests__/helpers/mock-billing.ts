@@ -1,0 +1,29 @@
+import { PREMIUM_ACCOUNT } from './record-builders';
+import { flushUpdates, pressControl } from './render-app';
+
+export function createMockBilling(overrides = {}) {
+  return {
+    getPlans: jest.fn(async () => [
+      { id: 'monthly', priceAmount: 3.99, priceText: '€3.99' },
+      { id: 'yearly', priceAmount: 29.99, priceText: '€29.99' },
+    ]),
+    purchase: jest.fn(async plan => ({ plan, providerRef: 'receipt-1' })),
+    restore: jest.fn(async () => null),
+    ...overrides,
+  };
+}
+
+/** The mock API answers the next receipt, and every later account request, with `account`. */
+export function acceptReceipts(api, account = PREMIUM_ACCOUNT) {
+  api.routes['POST /me/subscription'] = () => {
+    api.routes['GET /me'] = account;
+    return account;
+  };
+}
+
+/** Buys the preselected plan on the open Paywall as a signed-in user, and waits until it has closed. */
+export async function subscribeOnPaywall(api) {
+  acceptReceipts(api);
+  await pressControl(/^Subscribe for/);
+  await flushUpdates();
+}
