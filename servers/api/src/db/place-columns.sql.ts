@@ -1,10 +1,14 @@
 // These fragments read the relations `places`, `schedules` (a left join) and `request`, which
 // has one row with the columns reference_time and includes_hours.
 
-const FUTURE = 'tstzmultirange(tstzrange(reference_time, NULL))';
-const KNOWN_UNTIL = `lower(${FUTURE} - known_intervals)`;
-const STATE_END = `lower(CASE WHEN open_intervals @> reference_time
-  THEN ${FUTURE} - open_intervals ELSE ${FUTURE} * open_intervals END)`;
+const KNOWN_UNTIL =
+  'lower(tstzmultirange(tstzrange(reference_time, NULL)) - known_intervals)';
+
+/** In a select list, unnest yields the periods one at a time in ascending order, so LIMIT stops early. */
+const STATE_END = `(
+  SELECT CASE WHEN period @> reference_time THEN upper(period) ELSE lower(period) END
+  FROM (SELECT unnest(open_intervals) AS period) AS periods
+  WHERE upper(period) > reference_time LIMIT 1)`;
 
 /** The seven local days from the reference day and one more on each side, whatever the hour. */
 const REFERENCE_WEEK = `tstzmultirange(tstzrange(

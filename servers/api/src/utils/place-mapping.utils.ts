@@ -7,7 +7,6 @@ import {
 } from '@cityvane/shared';
 import { memoize } from 'es-toolkit';
 import type { PlaceRow } from '../types/place-query.types';
-import { getUtcOffsetMinutes } from './timezone.utils';
 import {
   createLocalWeek,
   listOpeningPeriods,
@@ -17,6 +16,7 @@ import {
 /** What the rows of one response have in common. */
 export interface MappingContext {
   publicUrl: string;
+  referenceTime: Date;
   isPremium: boolean;
   getWeek(timezone: string): LocalWeek;
 }
@@ -29,7 +29,7 @@ export function createMappingContext(
   const getWeek = memoize((timezone: string) =>
     createLocalWeek(referenceTime, timezone),
   );
-  return { publicUrl, isPremium, getWeek };
+  return { publicUrl, referenceTime, isPremium, getWeek };
 }
 
 export function getPhotoUrl(publicUrl: string, photoId: string): string {
@@ -70,9 +70,9 @@ export function toPlace(
     openNow: row.isOpen,
     closesAt: row.isOpen === true ? nextChangeAt : null,
     opensAt: row.isOpen === false ? nextChangeAt : null,
-    utcOffsetMinutes: row.nextChangeAt
-      ? getUtcOffsetMinutes(row.nextChangeAt, row.timezone)
-      : week.utcOffsetMinutes,
+    utcOffsetMinutes: week.getOffsetMinutes(
+      (row.nextChangeAt ?? context.referenceTime).getTime(),
+    ),
   };
   if (context.isPremium) {
     place.hours = listOpeningPeriods(

@@ -1,10 +1,10 @@
 import { DAY_MS, MINUTE_MS, type OpeningPeriod } from '@cityvane/shared';
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import { findOffsetChange, getUtcOffsetMinutes } from './timezone.utils';
 
 const DAY_MINUTES = DAY_MS / MINUTE_MS;
 const WEEK_DAYS = 7;
-const DAY_INDEXES = range(WEEK_DAYS);
+const WEEK_MINUTES = WEEK_DAYS * DAY_MINUTES;
 
 /** A range as PostgreSQL prints it: ["2027-02-03 08:00:00+00","2027-02-03 17:00:00+00") */
 const RANGE_LITERAL = /"([^"]+)","([^"]+)"/g;
@@ -13,10 +13,9 @@ const RANGE_LITERAL = /"([^"]+)","([^"]+)"/g;
 export interface LocalWeek {
   /** The first day's weekday; 0 is Sunday. */
   firstDay: number;
-  /** The offset at the reference time. */
-  utcOffsetMinutes: number;
+  getOffsetMinutes(instantMs: number): number;
   /** Returns the wall-clock minutes since the first day's midnight, in which every day has 1,440. */
-  toWeekMinute(instantMs: number): number;
+  toWeekMinute(timestamp: string): number;
 }
 
 /** Half-open, in week minutes. */
@@ -25,42 +24,60 @@ interface MinuteInterval {
   end: number;
 }
 
-/** Resolves the week's offsets once, because a page of places converts hundreds of instants. */
+/** Resolves the offsets of a short range once, because a page of places converts hundreds of instants. */
+function createOffsetLookup(
+  fromMs: number,
+  toMs: number,
+  timezone: string,
+): (instantMs: number) => number {
+  const initialOffset = getUtcOffsetMinutes(fromMs, timezone);
+  const change = findOffsetChange(fromMs, toMs, timezone);
+  return instantMs => {
+    if (instantMs < fromMs || instantMs > toMs) {
+      return getUtcOffsetMinutes(instantMs, timezone);
+    }
+    return change && instantMs >= change.startsAtMs
+      ? change.utcOffsetMinutes
+      : initialOffset;
+  };
+}
+
 export function createLocalWeek(
   referenceTime: Date,
   timezone: string,
 ): LocalWeek {
   const referenceMs = referenceTime.getTime();
-  const earliestMs = referenceMs - 3 * DAY_MS;
-  const initialOffset = getUtcOffsetMinutes(earliestMs, timezone);
-  const change = findOffsetChange(
-    earliestMs,
+  const getOffsetMinutes = createOffsetLookup(
+    referenceMs - 3 * DAY_MS,
     referenceMs + 9 * DAY_MS,
     timezone,
   );
-  const getOffset = (instantMs: number): number =>
-    change && instantMs >= change.startsAtMs
-      ? change.utcOffsetMinutes
-      : initialOffset;
   const toLocalMs = (instantMs: number): number =>
-    instantMs + getOffset(instantMs) * MINUTE_MS;
+    instantMs + getOffsetMinutes(instantMs) * MINUTE_MS;
   const midnightMs = Math.floor(toLocalMs(referenceMs) / DAY_MS) * DAY_MS;
   return {
     firstDay: new Date(midnightMs).getUTCDay(),
-    utcOffsetMinutes: getOffset(referenceMs),
-    toWeekMinute: instantMs =>
-      Math.floor((toLocalMs(instantMs) - midnightMs) / MINUTE_MS),
+    getOffsetMinutes,
+    // Places share most of their opening and closing times.
+    toWeekMinute: memoize((timestamp: string) =>
+      Math.floor((toLocalMs(Date.parse(timestamp)) - midnightMs) / MINUTE_MS),
+    ),
   };
 }
 
-function parseIntervals(multirange: string, week: LocalWeek): MinuteInterval[] {
-  return Array.from(
-    multirange.matchAll(RANGE_LITERAL),
-    ([, start = '', end = '']) => ({
-      start: week.toWeekMinute(Date.parse(start)),
-      end: week.toWeekMinute(Date.parse(end)),
-    }),
-  );
+function parseIntervals(
+  multirange: string | null,
+  week: LocalWeek,
+): MinuteInterval[] {
+  const intervals: MinuteInterval[] = [];
+  for (const [, start = '', end = ''] of multirange?.matchAll(RANGE_LITERAL) ??
+    []) {
+    intervals.push({
+      start: week.toWeekMinute(start),
+      end: week.toWeekMinute(end),
+    });
+  }
+  return intervals;
 }
 
 function getDayIndex(weekMinute: number): number {
@@ -82,11 +99,11 @@ function splitLongInterval({ start, end }: MinuteInterval): MinuteInterval[] {
   }));
 }
 
-function formatTime(minuteOfDay: number): string {
+const formatTime = memoize((minuteOfDay: number): string => {
   const hours = String(Math.floor(minuteOfDay / 60)).padStart(2, '0');
   const minutes = String(minuteOfDay % 60).padStart(2, '0');
   return `${hours}:${minutes}`;
-}
+});
 
 /** Returns the periods that start in `week`, or null if none of the week is known. */
 export function listOpeningPeriods(
@@ -94,24 +111,25 @@ export function listOpeningPeriods(
   knownIntervals: string | null,
   week: LocalWeek,
 ): OpeningPeriod[] | null {
-  const weekEnd = WEEK_DAYS * DAY_MINUTES;
-  if (
-    openIntervals === null ||
-    knownIntervals === null ||
-    !parseIntervals(knownIntervals, week).some(
-      ({ start, end }) => start < weekEnd && end > 0,
-    )
-  ) {
+  const hasKnownTime = parseIntervals(knownIntervals, week).some(
+    ({ start, end }) => start < WEEK_MINUTES && end > 0,
+  );
+  if (!hasKnownTime) {
     return null;
   }
-  return parseIntervals(openIntervals, week)
-    .flatMap(splitLongInterval)
-    .filter(({ start }) => start >= 0 && start < weekEnd)
-    .map(({ start, end }) => ({
-      day: getWeekday(getDayIndex(start), week),
-      open: formatTime(start % DAY_MINUTES),
-      close: formatTime(end % DAY_MINUTES || DAY_MINUTES),
-    }));
+  const periods: OpeningPeriod[] = [];
+  for (const interval of parseIntervals(openIntervals, week)) {
+    for (const { start, end } of splitLongInterval(interval)) {
+      if (start >= 0 && start < WEEK_MINUTES) {
+        periods.push({
+          day: getWeekday(getDayIndex(start), week),
+          open: formatTime(start % DAY_MINUTES),
+          close: formatTime(end % DAY_MINUTES || DAY_MINUTES),
+        });
+      }
+    }
+  }
+  return periods;
 }
 
 /** Returns the weekdays of `week` that have any unknown time. */
@@ -119,13 +137,13 @@ export function listUnknownDays(
   knownIntervals: string | null,
   week: LocalWeek,
 ): number[] {
-  const intervals = parseIntervals(knownIntervals ?? '', week);
+  const intervals = parseIntervals(knownIntervals, week);
   const isKnown = (dayIndex: number): boolean =>
     intervals.some(
       ({ start, end }) =>
         start <= dayIndex * DAY_MINUTES && end >= (dayIndex + 1) * DAY_MINUTES,
     );
-  return DAY_INDEXES.filter(dayIndex => !isKnown(dayIndex)).map(dayIndex =>
-    getWeekday(dayIndex, week),
-  );
+  return range(WEEK_DAYS)
+    .filter(dayIndex => !isKnown(dayIndex))
+    .map(dayIndex => getWeekday(dayIndex, week));
 }
