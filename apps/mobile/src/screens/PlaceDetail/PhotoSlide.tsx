@@ -1,0 +1,57 @@
+import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { HEADER_OVERLAP } from '../../components/DetailBanner';
+import { Icon } from '../../components/Icon';
+import { SPACING } from '../../constants/theme.constants';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+
+interface PhotoSlideProps {
+  url: string;
+  label: string;
+  width: number;
+  height: number;
+}
+
+/** The placeholder shows until the photo covers it, and stays if the photo fails to load. */
+export function PhotoSlide({
+  url,
+  label,
+  width,
+  height,
+}: PhotoSlideProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [hasFailed, setFailed] = useState(false);
+  return (
+    <View style={[styles.slide, { width, height }]}>
+      <Icon icon={faImage} size={40} color="controlBorder" />
+      {hasFailed ? (
+        <AppText color="textMuted" style={styles.message}>
+          {t('placeDetail.photos.failed')}
+        </AppText>
+      ) : (
+        <Image
+          source={{ uri: url }}
+          accessible
+          aria-label={label}
+          onError={() => setFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  slide: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingBottom: HEADER_OVERLAP,
+    backgroundColor: colors.surface,
+  },
+  message: { paddingHorizontal: SPACING.xxl, textAlign: 'center' },
+}));
