@@ -24,10 +24,10 @@ const SAME_NEIGHBOURHOOD_DISTANCE_M = 3000;
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
-/** `text` is normalized, so it contains no LIKE wildcard. */
+/** Each strategy normalizes `input`, which removes every LIKE wildcard. */
 type SearchStrategy = (
   database: Pool,
-  text: string,
+  input: string,
   origin: Coordinates | null,
 ) => Promise<SearchResult[]>;
 
@@ -84,12 +84,15 @@ async function listResults(
   ];
 }
 
-/** A whole city name may have a typo here, so that a café "Tokio" does not hide Tokyo. */
-const searchAsTyped: SearchStrategy = (database, text, origin) => {
+const searchAsTyped: SearchStrategy = (database, input, origin) => {
+  const text = normalizeName(input);
   const cityPatterns = [
     text,
+    // "Boston, MA"
+    normalizeName(input.replace(/,.*/, '')),
     `${text}%`,
     `% ${text}%`,
+    // A café called "Tokio" must not hide Tokyo.
     ...listTypoPatterns(text),
   ];
   const words = text.includes(' ') ? uniq(text.split(' ')) : [];
@@ -100,25 +103,8 @@ const searchAsTyped: SearchStrategy = (database, text, origin) => {
   });
 };
 
-/** Reads "cafe central vienna" as "cafe central" from the centre of Vienna. */
-const searchInNamedCity: SearchStrategy = async (database, text) => {
-  const suffixes = Array.from(text.matchAll(/ /g), space =>
-    text.slice(space.index + 1),
-  );
-  const [city] =
-    suffixes.length > 0
-      ? await listMatchingCities(database, suffixes, null)
-      : [];
-  return city
-    ? searchAsTyped(
-        database,
-        text.slice(0, -city.matchedName.length).trim(),
-        city,
-      )
-    : [];
-};
-
-const searchWithTypo: SearchStrategy = async (database, text, origin) => {
+const searchWithTypo: SearchStrategy = async (database, input, origin) => {
+  const text = normalizeName(input);
   const typoPatterns = listTypoPatterns(text);
   const phrases = await listCorrections(
     database,
@@ -129,18 +115,38 @@ const searchWithTypo: SearchStrategy = async (database, text, origin) => {
   return listResults(database, cityPatterns, { phrases, words: [], origin });
 };
 
+/** Answers "cafe central vienna" and "vienna austria" with the other words' matches near the city. */
+const searchInNamedCity: SearchStrategy = async (database, input) => {
+  const text = normalizeName(input);
+  const parts = [...text.matchAll(/ /g)].flatMap(({ index }) => [
+    text.slice(0, index),
+    text.slice(index + 1),
+  ]);
+  const [city] = await listMatchingCities(database, parts, null);
+  if (!city) {
+    return [];
+  }
+  const nameLength = city.matchedName.length;
+  if (text.endsWith(` ${city.matchedName}`)) {
+    return searchAsTyped(database, text.slice(0, -nameLength), city);
+  }
+  return [
+    toCityResult(city),
+    ...(await searchAsTyped(database, text.slice(nameLength), city)),
+  ];
+};
+
 /** Returns the results of the first strategy that has any. */
 export async function searchNames(
   database: Pool,
   query: SearchQuery,
 ): Promise<SearchResult[]> {
   const origin = parseOptionalOrigin(query);
-  const text = normalizeName(query.q);
-  if (text === '') {
+  if (normalizeName(query.q) === '') {
     return [];
   }
-  for (const strategy of [searchAsTyped, searchInNamedCity, searchWithTypo]) {
-    const results = await strategy(database, text, origin);
+  for (const strategy of [searchAsTyped, searchWithTypo, searchInNamedCity]) {
+    const results = await strategy(database, query.q, origin);
     if (results.length > 0) {
       return results.slice(0, RESULT_LIMIT);
     }

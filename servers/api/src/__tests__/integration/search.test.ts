@@ -62,6 +62,8 @@ test.each([
   ['HEL', 'Helsinki'],
   ['helsn', 'Helsinki'],
   ['york', 'New York'],
+  ['Boston, MA', 'Boston'],
+  ['helsinki finland', 'Helsinki'],
 ])('%s finds the city %s', async (q, name) => {
   await insertCity(database, { key: 'other', name });
 
