@@ -12,7 +12,8 @@ import { useRequiredContext } from './useRequiredContext';
 
 export const TOAST_DURATION_MS = 5 * SECOND_MS;
 
-type ShowToast = (content: ToastContent) => void;
+/** Null hides the current toast. */
+type ShowToast = (content: ToastContent | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
