@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppButton } from '../../components/AppButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { SPACING } from '../../constants/theme.constants';
+import { useIsSignedIn } from '../../hooks/useAccount';
+import { useDeleteAccount, useSignOut } from '../../hooks/useAccountActions';
+import { useConfirmation } from './useConfirmation';
+
+export function AccountActions(): ReactElement {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const signOut = useSignOut();
+  const { openDialog, dialogProps } = useConfirmation(useDeleteAccount());
+  return (
+    <>
+      {isSignedIn && (
+        <View style={styles.actions}>
+          <AppButton
+            label={t('settings.signOut')}
+            variant="tinted"
+            onPress={signOut}
+          />
+          <AppButton
+            label={t('settings.deletion.action')}
+            variant="tinted"
+            tone="danger"
+            onPress={openDialog}
+          />
+        </View>
+      )}
+      <ConfirmDialog
+        {...dialogProps}
+        title={t('settings.deletion.title')}
+        message={t('settings.deletion.message')}
+        confirmLabel={t('settings.deletion.confirm')}
+        closeLabel={t('settings.deletion.keep')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.md, marginTop: SPACING.gutter },
+});
