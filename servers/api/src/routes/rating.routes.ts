@@ -16,7 +16,7 @@ export const ratingRoutes: RoutePlugin = async (app, { database }) => {
       },
     },
     async (request, reply) => {
-      const user = requirePremium(request.user, 'Rating a place');
+      const user = requirePremium(requireUser(request.user), 'Rating a place');
       await ratePlace(
         database,
         user.id,

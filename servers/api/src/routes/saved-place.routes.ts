@@ -36,7 +36,7 @@ export const savedPlaceRoutes: RoutePlugin = async (app, dependencies) => {
       },
     },
     async (request, reply) => {
-      const user = requirePremium(request.user, 'Saving a place');
+      const user = requirePremium(requireUser(request.user), 'Saving a place');
       await savePlace(dependencies, user.id, request.params.id);
       return reply.code(204).send(null);
     },

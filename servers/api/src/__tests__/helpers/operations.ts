@@ -1,0 +1,69 @@
+import { TOPIC_PREFERENCE } from './account-requests';
+import { VIENNA_CENTER } from './row-builders';
+
+export const OPERATION_EMAIL = 'ada@cityvane.test';
+
+/** Returns a well-formed input for every operation of the API. The last two end the session. */
+export function createOperationInputs({ placeId, eventId, photoId } = {}) {
+  return {
+    'GET /health': {},
+    'GET /cities': {},
+    'GET /location': { query: VIENNA_CENTER },
+    'GET /weather': { query: VIENNA_CENTER },
+    'GET /places': { query: VIENNA_CENTER },
+    'GET /opening-summary': { query: VIENNA_CENTER },
+    'GET /places/{id}': { path: { id: placeId }, query: VIENNA_CENTER },
+    'GET /photos/{id}': { path: { id: photoId } },
+    'GET /search': { query: { q: 'uno', ...VIENNA_CENTER } },
+    'GET /events': { query: { cityKey: 'vienna' } },
+    'GET /events/{id}': { path: { id: eventId } },
+    'GET /events/{id}/places-open-after': { path: { id: eventId } },
+    'GET /guide': { query: { cityKey: 'vienna' } },
+    'POST /auth/request': { body: { email: OPERATION_EMAIL } },
+    'POST /auth/verify': { body: { email: OPERATION_EMAIL, code: '123456' } },
+    'GET /me': {},
+    'PATCH /me': { body: { units: 'imperial' } },
+    'POST /me/subscription': {
+      body: { plan: 'monthly', providerRef: 'purchase-1' },
+    },
+    'POST /me/subscription/cancel': {},
+    'PUT /me/saved-places/{id}': { path: { id: placeId } },
+    'GET /me/saved-places': { query: VIENNA_CENTER },
+    'DELETE /me/saved-places/{id}': { path: { id: placeId } },
+    'PUT /me/ratings/{id}': { path: { id: placeId }, body: { rating: 8 } },
+    'DELETE /me/ratings/{id}': { path: { id: placeId } },
+    'PUT /me/topics': { body: TOPIC_PREFERENCE },
+    'GET /me/topics': {},
+    'GET /unsubscribe/{token}': { path: { token: 'unsubscribe-token' } },
+    'POST /unsubscribe/{token}': { path: { token: 'unsubscribe-token' } },
+    'DELETE /me': {},
+    'POST /auth/sign-out': {},
+  };
+}
+
+export const OPERATIONS = Object.keys(createOperationInputs());
+
+export function injectOperation(
+  app,
+  operation,
+  { path, query, body, headers },
+) {
+  const [method, urlTemplate] = operation.split(' ');
+  const url = urlTemplate.replace(/{(\w+)}/, (_, name) =>
+    encodeURIComponent(path[name]),
+  );
+  return app.inject({ method, url, query, body, headers });
+}
+
+/** Returns the OpenAPI description of each operation, by the keys of OPERATIONS. */
+export async function describeOperations(app) {
+  const { paths } = (await app.inject('/docs/json')).json();
+  return Object.fromEntries(
+    Object.entries(paths).flatMap(([path, descriptions]) =>
+      Object.entries(descriptions).map(([method, description]) => [
+        `${method.toUpperCase()} ${path}`,
+        description,
+      ]),
+    ),
+  );
+}
