@@ -35,7 +35,10 @@ function createValidationError(
 
 /** URL parameters are text and need type coercion. JSON bodies must have the right types. */
 export const validationPlugin = fastifyPlugin(async app => {
-  const urlValidator = addFormats(new Ajv({ coerceTypes: true }));
+  // With strictNumbers, Ajv coerces "1e999" to Infinity and then skips its range check.
+  const urlValidator = addFormats(
+    new Ajv({ coerceTypes: true, strictNumbers: false }),
+  );
   const bodyValidator = addFormats(new Ajv());
   app.setValidatorCompiler(({ schema, httpPart }) =>
     (httpPart === 'body' ? bodyValidator : urlValidator).compile(schema),
