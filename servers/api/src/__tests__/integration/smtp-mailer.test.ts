@@ -1,37 +1,15 @@
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createSmtpMailer } from '../../adapters/smtp-mailer.adapter';
 import { isConnectionError } from '../../db/connection-error';
 import { createLogger } from '../../utils/logger.utils';
 import { createSignInApp, extractCode } from '../helpers/account-requests';
+import { startSmtpServer } from '../helpers/smtp-server';
 import { TEST_ENVIRONMENT } from '../helpers/test-app';
 import { setUpDatabase } from '../helpers/test-database';
 
 const EMAIL = 'ada@cityvane.test';
 const MESSAGE = { to: EMAIL, subject: 'Subject', text: 'Text' };
 const { database } = await setUpDatabase();
-
-async function startSmtpServer(handlers = {}) {
-  const messages = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    async onData(stream, { envelope }, callback) {
-      messages.push({ envelope, content: await text(stream) });
-      callback();
-    },
-    ...handlers,
-  });
-  await new Promise(resolve => smtpServer.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
-  const mailer = createSmtpMailer({
-    SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-    MAIL_FROM: TEST_ENVIRONMENT.MAIL_FROM,
-  });
-  return { mailer, messages };
-}
 
 function rejectRecipient({ address }, _session, callback) {
   callback(new Error(`<${address}>: mailbox unavailable`));
