@@ -4,7 +4,11 @@ import type { ScheduleDefinition } from '../db/repositories/schedule.repository'
 import { createCalendar } from '../parsers/opening-hours/calendar';
 import { parseOpeningHours } from '../parsers/opening-hours/opening-hours.parser';
 import { expandRules } from '../parsers/opening-hours/rule-expansion';
-import type { ExpandedSchedule, Interval } from '../types/opening-hours.types';
+import type {
+  ExpandedSchedule,
+  Interval,
+  OpeningRule,
+} from '../types/opening-hours.types';
 import { toLocalTime } from '../utils/timezone.utils';
 
 const WEEK_DAYS = 7;

@@ -42,6 +42,8 @@ test.each([
   ['a closing hour that may be a.m. or p.m.', 'Mo-Fr 9:00-5:00'],
   ['an opening hour that may be a.m. or p.m.', 'Mo-Fr 5-10pm'],
   ['a year that no Date can hold', '99999999999 off || 10:00-12:00'],
+  ['a repeated colon', '24/7 : : 10:00-12:00'],
+  ['a list of thirty open ends', 'sunrise-sunset+,'.repeat(30)],
   ['a NUL character', '24/7 "\0"'],
   ['a long run of separators', `${'; '.repeat(200)}x`],
   ['a value over the length limit', 'Mo 10:00-12:00; '.repeat(40)],

@@ -1,10 +1,25 @@
 // The opening_hours library corrects spelling and decides which dates a selector matches. It
 // evaluates no times here: it reads the process timezone, drops the hours after midnight when a
 // later rule matches, and throws on polar days.
+import { SECOND_MS } from '@cityvane/shared';
 import { noop } from 'es-toolkit';
-import OpeningHours, { type nominatim_object } from 'opening_hours';
+import { createContext, runInContext } from 'node:vm';
+import OpeningHours, {
+  type nominatim_object,
+  type optional_conf,
+} from 'opening_hours';
 import { LruMap } from 'toad-cache';
 import type { HolidayRegion } from '../../types/opening-hours.types';
+
+// The library accepts severities from 0, but its types start at 4 and require every option.
+const NO_WARNINGS = { warnings_severity: 0 } as unknown as optional_conf;
+
+/** The library hangs on a year that no Date can hold, and doubles its work for each open end. */
+const UNSAFE_VALUE_PATTERN = /\d{5}|(?:\+[^+]*){9}/;
+
+/** A call takes milliseconds. The timeout ends an endless loop that no check here foresees. */
+const CALL_TIMEOUT_MS = 10 * SECOND_MS;
+const callContext = createContext();
 
 /** The library takes milliseconds per value, and a city's values are read once for each source. */
 const standardValueCache = new LruMap<string | null>(10_000);
@@ -21,12 +36,15 @@ function toLibraryLocation({
   return { lat: 0, lon: 0, address };
 }
 
-/** Returns null if the library throws. It also prints some of its errors, with no option to stop. */
+/** Returns null if the library throws or times out. It prints some errors, with no option to stop. */
 function callLibrary<Result>(operation: () => Result): Result | null {
   const { error, warn } = console;
   Object.assign(console, { error: noop, warn: noop });
   try {
-    return operation();
+    callContext.operation = operation;
+    return runInContext('operation()', callContext, {
+      timeout: CALL_TIMEOUT_MS,
+    });
   } catch {
     return null;
   } finally {
@@ -34,16 +52,33 @@ function callLibrary<Result>(operation: () => Result): Result | null {
   }
 }
 
+/**
+ * With warnings on, the library loops forever on values such as `24/7 : : 10:00-12:00`. With
+ * warnings off it rejects those, but merges two rules that lack a separator. So the second mode
+ * validates each value, and the first corrects it where needed.
+ */
+function prettifyWithLibrary(
+  value: string,
+  location: nominatim_object,
+): string {
+  const isStandard =
+    new OpeningHours(value, location, NO_WARNINGS).prettifyValue() === value;
+  return isStandard ? value : new OpeningHours(value, location).prettifyValue();
+}
+
 /** Returns the standard spelling of `value`, or null if the library rejects it. */
 export function prettifyValue(
   value: string,
   holidayRegion: HolidayRegion,
 ): string | null {
+  if (UNSAFE_VALUE_PATTERN.test(value)) {
+    return null;
+  }
   const cacheKey = `${holidayRegion.countryCode} ${holidayRegion.region} ${value}`;
   let standardValue = standardValueCache.get(cacheKey);
   if (standardValue === undefined) {
     standardValue = callLibrary(() =>
-      new OpeningHours(value, toLibraryLocation(holidayRegion)).prettifyValue(),
+      prettifyWithLibrary(value, toLibraryLocation(holidayRegion)),
     );
     standardValueCache.set(cacheKey, standardValue);
   }

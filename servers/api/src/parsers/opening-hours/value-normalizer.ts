@@ -29,9 +29,6 @@ const MISSING_RULE_SEPARATOR = new RegExp(
   'g',
 );
 
-/** The library loops forever on a year that a Date cannot hold. */
-const LONG_NUMBER = /\d{5}/;
-
 type Replacement = [pattern: RegExp, replacement: string];
 
 /** Spellings that the library rejects or misreads. */
@@ -98,7 +95,7 @@ export function normalizeValue(
     return null;
   }
   const correctedValue = applyReplacements(text, CORRECTIONS);
-  if (LONG_NUMBER.test(correctedValue) || hasAmbiguousHour(correctedValue)) {
+  if (hasAmbiguousHour(correctedValue)) {
     return null;
   }
   const formattedValue = applyReplacements(correctedValue, FORMATTING);
