@@ -5,6 +5,6 @@ export const STALE_TIMES = {
   short: 30 * SECOND_MS,
   /** Weather and events. */
   medium: 5 * MINUTE_MS,
-  /** Cities and guides. */
+  /** Cities and their timezones. */
   long: 30 * MINUTE_MS,
 };

@@ -1,3 +1,49 @@
-export function EventsScreen(): null {
-  return null;
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EventCardSkeleton } from '../components/EventCardSkeleton';
+import { IconButton } from '../components/IconButton';
+import { TabHeader, TabScreen } from '../components/TabScreen';
+import { SPACING } from '../constants/theme.constants';
+import { useRequirePremium } from '../hooks/useRequirePremium';
+import { useSearchLocation } from '../hooks/useSearchLocation';
+import { CityEvents } from './Events/CityEvents';
+import { PlannedTimeBar } from './shared/PlannedTimeBar';
+import { PremiumGate } from './shared/PremiumGate';
+import { SearchPointGate } from './shared/SearchPointGate';
+
+export function EventsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requirePremium = useRequirePremium();
+  const cityName = useSearchLocation().location?.cityName;
+
+  return (
+    <TabScreen>
+      <TabHeader
+        title={t('events.title')}
+        subtitle={cityName ?? undefined}
+        action={
+          <IconButton
+            icon={faBell}
+            label={t('events.openTopics')}
+            onPress={() =>
+              requirePremium('topics', () => navigation.navigate('Topics'))
+            }
+            style={styles.bell}
+          />
+        }
+      />
+      <PlannedTimeBar />
+      <PremiumGate feature="events">
+        <SearchPointGate skeleton={<EventCardSkeleton />}>
+          {(_point, location) => <CityEvents location={location} />}
+        </SearchPointGate>
+      </PremiumGate>
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({ bell: { marginRight: -SPACING.sm } });

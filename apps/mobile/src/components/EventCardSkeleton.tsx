@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '../constants/theme.constants';
+import { Card } from './Card';
+import { DATE_TILE_SIZE } from './EventCard/DateTile';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+
+interface EventCardSkeletonProps {
+  cardCount?: number;
+}
+
+export function EventCardSkeleton({
+  cardCount = 4,
+}: EventCardSkeletonProps): ReactElement {
+  return (
+    <Skeleton style={styles.cards}>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <View style={styles.summary}>
+            <SkeletonBlock {...DATE_TILE_SIZE} borderRadius={RADII.image} />
+            <View style={styles.lines}>
+              <SkeletonBlock width="25%" height={10} />
+              <SkeletonBlock width="85%" height={14} />
+              <SkeletonBlock width="55%" height={12} />
+              <SkeletonBlock width="40%" height={12} />
+            </View>
+          </View>
+          <SkeletonBlock height={12} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.md, paddingTop: SPACING.sm },
+  card: { gap: SPACING.lg },
+  summary: { flexDirection: 'row', gap: SPACING.md },
+  lines: { flex: 1, justifyContent: 'space-between' },
+});

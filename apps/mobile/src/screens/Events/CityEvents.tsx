@@ -1,0 +1,71 @@
+import {
+  EVENT_WINDOWS,
+  type EventCategoryId,
+  type EventWindow,
+} from '@cityvane/shared';
+import { useState, type ReactElement } from 'react';
+import { UnderlinedTabs } from '../../components/UnderlinedTabs';
+import { useCurrentTime } from '../../contexts/CurrentTimeContext';
+import { useEvents } from '../../hooks/useEvents';
+import { useReferenceTime } from '../../hooks/useReferenceTime';
+import { formatWindowName } from '../../utils/event-list.utils';
+import { toLocationTime } from '../../utils/time.utils';
+import type { CoveredLocation } from '../shared/SearchPointGate';
+import { EventCategoryChips } from './EventCategoryChips';
+import { EventList } from './EventList';
+import { NoEventsState } from './NoEventsState';
+
+interface CityEventsProps {
+  location: CoveredLocation;
+}
+
+export function CityEvents({ location }: CityEventsProps): ReactElement {
+  const { cityKey, cityName } = location;
+  const currentTime = useCurrentTime();
+  const referenceTime = useReferenceTime();
+  const [window, setWindow] = useState<EventWindow>('today');
+  const [category, setCategory] = useState<EventCategoryId | null>(null);
+
+  const startTime = new Date(referenceTime ?? currentTime);
+  const times = {
+    windowStart: toLocationTime(startTime, location),
+    localCurrentTime: toLocationTime(currentTime, location),
+  };
+  const query = useEvents(
+    { cityKey, window, category: category ?? undefined, referenceTime },
+    times.windowStart,
+  );
+
+  return (
+    <>
+      <UnderlinedTabs<EventWindow>
+        tabs={EVENT_WINDOWS.map(value => ({
+          value,
+          label: formatWindowName(value, times),
+        }))}
+        selectedValue={window}
+        onSelect={setWindow}
+      />
+      <EventList
+        // Another window starts at the top of its list.
+        key={[cityKey, window, referenceTime].join()}
+        query={query}
+        startTime={startTime}
+        times={times}
+        filters={
+          <EventCategoryChips category={category} onSelect={setCategory} />
+        }
+        emptyState={
+          <NoEventsState
+            cityName={cityName}
+            window={window}
+            category={category}
+            times={times}
+            onSelectWindow={setWindow}
+            onClearCategory={() => setCategory(null)}
+          />
+        }
+      />
+    </>
+  );
+}
