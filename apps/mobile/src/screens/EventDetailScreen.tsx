@@ -1,3 +1,50 @@
-export function EventDetailScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CacheBanner } from '../components/CacheBanner';
+import { ErrorState } from '../components/ErrorState';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import { isEventUnlistedError, useEvent } from '../hooks/useEvent';
+import type { RootScreenProps } from '../navigation/navigation.types';
+import { EventDetailContent } from './EventDetail/EventDetailContent';
+import { EventDetailSkeleton } from './EventDetail/EventDetailSkeleton';
+import { EventsUnlistedState } from './shared/EventsUnlistedState';
+
+export function EventDetailScreen({
+  route,
+}: RootScreenProps<'EventDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const {
+    data: event,
+    error,
+    dataUpdatedAt,
+    refetch,
+  } = useEvent(route.params.eventId);
+
+  if (isEventUnlistedError(error)) {
+    return (
+      <ScreenScrollView>
+        <EventsUnlistedState
+          title={t('events.detail.notListedTitle')}
+          message={t('events.detail.notListedMessage')}
+        />
+      </ScreenScrollView>
+    );
+  }
+  if (!event) {
+    return (
+      <ScreenScrollView>
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <EventDetailSkeleton />
+        )}
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <EventDetailContent
+      event={event}
+      notice={error && <CacheBanner error={error} updatedAt={dataUpdatedAt} />}
+    />
+  );
 }

@@ -1,0 +1,51 @@
+import { CityEventSchema, type CityEvent } from '@cityvane/shared';
+import {
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useHttpClient } from '../contexts/HttpClientContext';
+import type { HttpClient } from '../services/http-client';
+import { getErrorCode } from '../utils/error.utils';
+import { findListedEvent } from './useEvents';
+
+function createEventQuery(
+  httpClient: HttpClient,
+  eventId: string,
+): UseQueryOptions<CityEvent> {
+  return {
+    queryKey: ['event', eventId],
+    queryFn: ({ signal }) =>
+      httpClient.requestData(
+        `/events/${encodeURIComponent(eventId)}`,
+        CityEventSchema,
+        { signal },
+      ),
+  };
+}
+
+export function isEventUnlistedError(error: unknown): boolean {
+  return getErrorCode(error) === 'event_not_found';
+}
+
+/** An event from a loaded list is available at once, and so is available offline. */
+export function useEvent(eventId: string): UseQueryResult<CityEvent> {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...createEventQuery(httpClient, eventId),
+    initialData: () => findListedEvent(queryClient, eventId)?.event,
+    initialDataUpdatedAt: () =>
+      findListedEvent(queryClient, eventId)?.updatedAt,
+    refetchOnMount: 'always',
+  });
+}
+
+export function useEventsById(eventIds: string[]): UseQueryResult<CityEvent>[] {
+  const httpClient = useHttpClient();
+  return useQueries({
+    queries: eventIds.map(eventId => createEventQuery(httpClient, eventId)),
+  });
+}

@@ -1,0 +1,64 @@
+import type { CityEvent } from '@cityvane/shared';
+import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppButton } from '../../components/AppButton';
+import { SPACING } from '../../constants/theme.constants';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import {
+  createCalendarEntry,
+  formatShareMessage,
+} from '../../utils/event-export.utils';
+
+interface EventActionsProps {
+  event: CityEvent;
+}
+
+export function EventActions({ event }: EventActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock, system } = useDependencies();
+  const showToast = useShowToast();
+
+  function addToCalendar(): void {
+    system
+      .addCalendarEntry(createCalendarEntry(event))
+      .catch(() => showToast({ message: t('events.detail.calendarFailed') }));
+  }
+
+  function shareEvent(): void {
+    const message = formatShareMessage(
+      event,
+      clock.getCurrentTime().getFullYear(),
+    );
+    system
+      .shareText({ title: event.title, message })
+      .catch(() => showToast({ message: t('events.detail.shareFailed') }));
+  }
+
+  return (
+    <View style={styles.actions}>
+      <AppButton
+        label={t('events.detail.addToCalendar')}
+        icon={faCalendarPlus}
+        variant="tinted"
+        onPress={addToCalendar}
+        style={styles.button}
+      />
+      <AppButton
+        label={t('events.detail.share')}
+        icon={faArrowUpFromBracket}
+        variant="tinted"
+        onPress={shareEvent}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});
