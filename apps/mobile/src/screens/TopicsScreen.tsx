@@ -1,3 +1,26 @@
-export function TopicsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ErrorState } from '../components/ErrorState';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import { useTopicPreference } from '../hooks/useTopicPreference';
+import { PremiumGate } from './shared/PremiumGate';
+import { TopicGridSkeleton } from './Topics/TopicGrid';
+import { TopicsForm } from './Topics/TopicsForm';
+
+export function TopicsScreen(): ReactElement {
+  const { data: preference, error, refetch } = useTopicPreference();
+  return (
+    <PremiumGate feature="topics">
+      {preference === undefined ? (
+        <ScreenScrollView>
+          {error ? (
+            <ErrorState error={error} onRetry={refetch} />
+          ) : (
+            <TopicGridSkeleton />
+          )}
+        </ScreenScrollView>
+      ) : (
+        <TopicsForm preference={preference} />
+      )}
+    </PremiumGate>
+  );
 }

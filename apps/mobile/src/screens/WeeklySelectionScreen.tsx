@@ -1,3 +1,17 @@
-export function WeeklySelectionScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import type { RootScreenProps } from '../navigation/navigation.types';
+import { PremiumGate } from './shared/PremiumGate';
+import { SelectedEvents } from './WeeklySelection/SelectedEvents';
+
+export function WeeklySelectionScreen({
+  route,
+}: RootScreenProps<'WeeklySelection'>): ReactElement {
+  return (
+    <PremiumGate feature="events">
+      <ScreenScrollView>
+        <SelectedEvents eventIds={route.params.eventIds} />
+      </ScreenScrollView>
+    </PremiumGate>
+  );
 }

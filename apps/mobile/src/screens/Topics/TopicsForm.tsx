@@ -1,0 +1,84 @@
+import type { TopicPreference } from '@cityvane/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppButton } from '../../components/AppButton';
+import { AppText } from '../../components/AppText';
+import { FieldError } from '../../components/FieldError';
+import { PinnedFooter } from '../../components/PinnedFooter';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SPACING } from '../../constants/theme.constants';
+import { useShowToast } from '../../contexts/ToastContext';
+import { useShowError } from '../../hooks/useShowError';
+import { useSaveTopicPreference } from '../../hooks/useTopicPreference';
+import { validateTopicDraft } from '../../utils/topic.utils';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { TopicGrid } from './TopicGrid';
+import { useTopicDraft } from './useTopicDraft';
+import { WeeklyDeliveryCard } from './WeeklyDeliveryCard';
+
+interface TopicsFormProps {
+  preference: TopicPreference | null;
+}
+
+export function TopicsForm({ preference }: TopicsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const showError = useShowError();
+  const draftState = useTopicDraft(preference);
+  const { draft, hasChanges, updateDraft } = draftState;
+  const { mutate, isPending, isSuccess } = useSaveTopicPreference(preference);
+  const [hasSubmitted, setSubmitted] = useState(false);
+  const validationError = validateTopicDraft(draft);
+
+  // An effect, because the discard dialog must first stop preventing the screen's removal.
+  useEffect(() => {
+    if (isSuccess) {
+      navigation.goBack();
+    }
+  }, [isSuccess, navigation]);
+
+  function showSavedToast({ pushToken }: TopicPreference): void {
+    const isPushRefused = draft.isPushEnabled && pushToken === null;
+    showToast({
+      message: t(isPushRefused ? 'topics.savedWithoutPush' : 'topics.saved'),
+    });
+  }
+
+  function saveDraft(): void {
+    setSubmitted(true);
+    if (validationError === null) {
+      mutate(draft, { onSuccess: showSavedToast, onError: showError });
+    }
+  }
+
+  return (
+    <>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <AppText variant="paragraph" color="textMuted">
+          {t('topics.intro')}
+        </AppText>
+        <TopicGrid
+          selectedIds={draft.categoryIds}
+          onChange={categoryIds => updateDraft({ categoryIds })}
+        />
+        <WeeklyDeliveryCard preference={preference} draftState={draftState} />
+      </ScreenScrollView>
+      <PinnedFooter>
+        {hasSubmitted && validationError !== null && (
+          <FieldError message={validationError} />
+        )}
+        <AppButton
+          label={t('topics.save')}
+          isBusy={isPending}
+          onPress={saveDraft}
+        />
+      </PinnedFooter>
+      <DiscardChangesDialog hasChanges={hasChanges && !isSuccess} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.lg } });
