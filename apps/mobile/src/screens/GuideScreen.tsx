@@ -1,3 +1,26 @@
-export function GuideScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabHeader, TabScreen } from '../components/TabScreen';
+import { useGuide } from '../hooks/useGuide';
+import { useSearchLocation } from '../hooks/useSearchLocation';
+import { GuideContent } from './Guide/GuideContent';
+import { PremiumGate } from './shared/PremiumGate';
+
+export function GuideScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { location } = useSearchLocation();
+  const query = useGuide();
+  const cityName = query.data?.cityName ?? location?.cityName;
+
+  return (
+    <TabScreen>
+      <TabHeader
+        title={cityName ?? t('guide.title')}
+        subtitle={cityName ? t('guide.title') : undefined}
+      />
+      <PremiumGate feature="guide">
+        <GuideContent query={query} />
+      </PremiumGate>
+    </TabScreen>
+  );
 }
