@@ -11,7 +11,7 @@ export interface CsvRow<Column extends string> {
   values: Record<Column, string>;
 }
 
-export interface CsvTable<Column extends string> {
+interface CsvTable<Column extends string> {
   rows: CsvRow<Column>[];
   /** Rows whose cells cannot be assigned to the columns. */
   skippedRecords: SkippedRecord[];
