@@ -1,7 +1,7 @@
 import type { PlaceLookup } from '@cityvane/shared';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PLACE_CATEGORY_STYLES } from '../constants/place-category.constants';
 import { SPACING } from '../constants/theme.constants';
 import { useCurrentTime } from '../contexts/CurrentTimeContext';
@@ -15,7 +15,12 @@ import { listPlaceBadges, PlaceBadges } from './PlaceBadges';
 import { Touchable } from './Touchable';
 
 export const PLACE_ROW_MIN_HEIGHT = 88;
-export const PLACE_TILE_SIZE = 56;
+const NARROW_SCREEN_WIDTH = 360;
+
+/** On a narrow screen, a smaller tile keeps long names from breaking inside a word. */
+export function usePlaceTileSize(): number {
+  return useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 40 : 56;
+}
 
 interface PlaceRowProps {
   place: PlaceLookup;
@@ -40,6 +45,7 @@ export const PlaceRow = memo(function PlaceRow({
   const units = useAppSelector(state => state.settings.units);
   const currentTime = useCurrentTime();
   const isLargeText = useIsLargeText();
+  const tileSize = usePlaceTileSize();
   const status = isCached
     ? null
     : getOpeningStatus(place, currentTime, referenceTime);
@@ -67,7 +73,7 @@ export const PlaceRow = memo(function PlaceRow({
       >
         <IconTile
           {...PLACE_CATEGORY_STYLES[place.categoryIds[0]]}
-          size={PLACE_TILE_SIZE}
+          size={tileSize}
         />
         <View style={styles.content}>
           <View style={!isLargeText && styles.columns}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../constants/theme.constants';
-import { PLACE_ROW_MIN_HEIGHT, PLACE_TILE_SIZE } from './PlaceRow';
+import { PLACE_ROW_MIN_HEIGHT, usePlaceTileSize } from './PlaceRow';
 import { Skeleton, SkeletonBlock } from './Skeleton';
 
 interface PlaceRowSkeletonProps {
@@ -11,13 +11,14 @@ interface PlaceRowSkeletonProps {
 export function PlaceRowSkeleton({
   rowCount = 6,
 }: PlaceRowSkeletonProps): ReactElement {
+  const tileSize = usePlaceTileSize();
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock
-            width={PLACE_TILE_SIZE}
-            height={PLACE_TILE_SIZE}
+            width={tileSize}
+            height={tileSize}
             borderRadius={RADII.image}
           />
           <View style={styles.lines}>

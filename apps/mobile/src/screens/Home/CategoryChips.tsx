@@ -23,6 +23,7 @@ export function CategoryChips({
         <FilterChip
           key={chipProps.label}
           {...chipProps}
+          isStretched
           onPress={() => onPress(value)}
         />
       ))}

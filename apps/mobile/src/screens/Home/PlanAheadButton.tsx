@@ -28,11 +28,12 @@ export function PlanAheadButton({
         tone={isPremium ? 'accent' : 'premium'}
         onPress={() => requirePremium('planAhead', () => setSheetVisible(true))}
       />
-      <PlanAheadSheet
-        location={location}
-        isVisible={isSheetVisible}
-        onClose={() => setSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <PlanAheadSheet
+          location={location}
+          onHidden={() => setSheetVisible(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { PlaceCategoryId } from '@cityvane/shared';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,49 @@ import { RADII, SPACING } from '../../constants/theme.constants';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
+interface ChipContentProps {
+  categoryId: PlaceCategoryId;
+  label: string;
+  isFullWidth: boolean;
+}
+
+function ChipContent({
+  categoryId,
+  label,
+  isFullWidth,
+}: ChipContentProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { icon, tone } = PLACE_CATEGORY_STYLES[categoryId];
+  const tileStyle = [styles.tile, { backgroundColor: colors[`${tone}Tint`] }];
+  const categoryIcon = <Icon icon={icon} size={26} color={tone} />;
+  if (isFullWidth) {
+    return (
+      <View style={tileStyle}>
+        {categoryIcon}
+        <AppText variant="rowTitle" style={styles.innerLabel}>
+          {label}
+        </AppText>
+        <Icon icon={faChevronRight} size={14} color={tone} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={tileStyle}>{categoryIcon}</View>
+      <View style={styles.labelBox}>
+        <AppText
+          variant="badge"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
 interface SuggestionChipsProps {
   categoryIds: PlaceCategoryId[];
   onPress(categoryId: PlaceCategoryId): void;
@@ -20,12 +64,10 @@ export function SuggestionChips({
   onPress,
 }: SuggestionChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
-  const isLargeText = useIsLargeText();
+  const isFullWidth = useIsLargeText() || categoryIds.length === 1;
   return (
-    <View style={styles.row}>
+    <View style={[styles.chips, !isFullWidth && styles.row]}>
       {categoryIds.map(id => {
-        const { icon, tone } = PLACE_CATEGORY_STYLES[id];
         const label = t(`places.categories.${id}`);
         return (
           <Touchable
@@ -33,23 +75,13 @@ export function SuggestionChips({
             testID="suggestion"
             label={label}
             onPress={() => onPress(id)}
-            style={[styles.chip, isLargeText && styles.wideChip]}
+            style={!isFullWidth && styles.column}
           >
-            <View
-              style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}
-            >
-              <Icon icon={icon} size={26} color={tone} />
-            </View>
-            <View style={styles.labelBox}>
-              <AppText
-                variant="badge"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-            </View>
+            <ChipContent
+              categoryId={id}
+              label={label}
+              isFullWidth={isFullWidth}
+            />
           </Touchable>
         );
       })}
@@ -58,20 +90,19 @@ export function SuggestionChips({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACING.md,
-    marginHorizontal: -SPACING.xs,
-  },
-  chip: { width: '25%', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
-  wideChip: { width: '50%' },
+  chips: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1, gap: SPACING.sm },
   tile: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    height: 64,
+    gap: SPACING.md,
+    minHeight: 64,
+    paddingHorizontal: SPACING.gutter,
     borderRadius: RADII.chip,
   },
+  innerLabel: { flex: 1 },
   // On a 320-point screen, "Entertainment" is wider than its tile.
   labelBox: { marginHorizontal: -SPACING.md },
   label: { textAlign: 'center' },

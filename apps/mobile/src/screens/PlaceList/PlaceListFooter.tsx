@@ -6,13 +6,12 @@ import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { PlaceRowSkeleton } from '../../components/PlaceRowSkeleton';
 import { Touchable } from '../../components/Touchable';
+import { OSM_COPYRIGHT_URL } from '../../constants/credit.constants';
 import { SPACING } from '../../constants/theme.constants';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { NextPageStatus } from '../../hooks/usePlaces';
 import { useRadiusText } from '../../hooks/useRadiusText';
 import { WidenRadiusButton } from './WidenRadiusButton';
-
-const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 interface PlaceListFooterProps {
   nextPageStatus: NextPageStatus;

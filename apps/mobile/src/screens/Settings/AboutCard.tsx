@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { InfoRow } from '../../components/InfoRow';
 import { SPACING } from '../../constants/theme.constants';
+import { OSM_COPYRIGHT_URL } from '../../constants/credit.constants';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { RowCard } from './RowCard';
 
@@ -15,7 +16,7 @@ const CREDITS = [
   {
     key: 'openStreetMap',
     icon: faMapLocationDot,
-    url: 'https://www.openstreetmap.org/copyright',
+    url: OSM_COPYRIGHT_URL,
   },
   {
     key: 'naturalEarth',

@@ -24,19 +24,19 @@ import { HourGrid } from './PlanAhead/HourGrid';
 
 interface PlanAheadSheetProps {
   location: LocationInfo;
-  isVisible: boolean;
-  onClose(): void;
+  /** Called after the closing animation. The sheet opens when it is mounted. */
+  onHidden(): void;
 }
 
 export function PlanAheadSheet({
   location,
-  isVisible,
-  onClose,
+  onHidden,
 }: PlanAheadSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const currentTime = useCurrentTime();
   const referenceTime = useReferenceTime();
+  const [isVisible, setVisible] = useState(true);
   const [draftTime, setDraftTime] = useState<Dayjs | null>(null);
 
   const localCurrentTime = toLocationTime(currentTime, location);
@@ -52,15 +52,15 @@ export function PlanAheadSheet({
 
   function confirmTime(): void {
     dispatch(updateSearch(createPlannedTime(selectedTime, location)));
-    onClose();
+    setVisible(false);
   }
 
   return (
     <BottomSheet
       title={t('planAhead.title')}
       isVisible={isVisible}
-      onClose={onClose}
-      onHidden={() => setDraftTime(null)}
+      onClose={() => setVisible(false)}
+      onHidden={onHidden}
       footer={
         <AppButton
           label={t('planAhead.confirm', {

@@ -63,11 +63,10 @@ function ActiveBar({
         tone="premium"
         onPress={() => dispatch(updateSearch({ referenceTime: null }))}
       />
-      {location && (
+      {location && isSheetVisible && (
         <PlanAheadSheet
           location={location}
-          isVisible={isSheetVisible}
-          onClose={() => setSheetVisible(false)}
+          onHidden={() => setSheetVisible(false)}
         />
       )}
     </View>

@@ -44,6 +44,7 @@ export function HourGrid({
           >
             <View style={[styles.cell, isSelected && styles.selectedCell]}>
               <AppText
+                variant="caption"
                 color={isSelected ? 'onAccent' : 'text'}
                 numberOfLines={1}
                 adjustsFontSizeToFit

@@ -1,32 +1,16 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../components/AppButton';
 import { EmptyState } from '../../../components/EmptyState';
-import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useIsPremium } from '../../../hooks/useAccount';
-import { refreshDeviceLocation } from '../../../store/location.thunks';
-import { useAppDispatch } from '../../../store/store.hooks';
-import type { PermissionStatus } from '../../../types/dependency.types';
+import { usePermission } from '../../../hooks/usePermission';
 import { ChooseOnMapButton } from './ChooseOnMapButton';
 
 export function LocationDeniedState(): ReactElement {
   const { t } = useTranslation();
-  const { permissions } = useDependencies();
-  const dispatch = useAppDispatch();
   const isPremium = useIsPremium();
-  const [status, setStatus] = useState<PermissionStatus>('denied');
-
-  // The system can prompt again, for example after a one-time permission has expired.
-  useEffect(() => {
-    permissions.getStatus('location').then(setStatus);
-  }, [permissions]);
-
-  async function requestPermission(): Promise<void> {
-    setStatus(await permissions.requestPermission('location'));
-    await dispatch(refreshDeviceLocation());
-  }
-
+  const { status, changePermission } = usePermission('location');
   return (
     <EmptyState
       icon={faLocationDot}
@@ -37,17 +21,14 @@ export function LocationDeniedState(): ReactElement {
           : 'home.location.deniedMessage',
       )}
     >
-      {status === 'undetermined' ? (
-        <AppButton
-          label={t('home.location.allow')}
-          onPress={requestPermission}
-        />
-      ) : (
-        <AppButton
-          label={t('common.openSettings')}
-          onPress={() => permissions.openSettings()}
-        />
-      )}
+      <AppButton
+        label={t(
+          status === 'undetermined'
+            ? 'home.location.allow'
+            : 'common.openSettings',
+        )}
+        onPress={changePermission}
+      />
       <ChooseOnMapButton />
     </EmptyState>
   );

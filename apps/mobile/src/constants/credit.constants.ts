@@ -1,0 +1,1 @@
+export const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
