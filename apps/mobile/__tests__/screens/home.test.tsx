@@ -1,0 +1,222 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse, createPageResponse } from '../helpers/mock-api';
+import {
+  advanceMinutes,
+  getRowNames,
+  getSuggestionNames,
+  withholdResponse,
+} from '../helpers/place-list';
+import {
+  buildLocationInfo,
+  buildPlace,
+  buildWeather,
+} from '../helpers/record-builders';
+import {
+  pressControl,
+  renderApp,
+  restartApp,
+  returnToForeground,
+} from '../helpers/render-app';
+
+const AFTERNOON = '2027-02-03T16:00:00+01:00';
+const WEATHER_UNAVAILABLE = createErrorResponse(503, 'weather_unavailable');
+
+describe('the weather card', () => {
+  test("shows the temperature in the user's units", async () => {
+    await renderApp({ settings: { units: 'imperial' } });
+
+    expect(screen.getByText('46°F')).toBeVisible();
+  });
+
+  test('shows the local time of the search point', async () => {
+    await renderApp({
+      routes: { 'GET /location': buildLocationInfo({ utcOffsetMinutes: 540 }) },
+    });
+
+    expect(screen.getByText('20:00 local time')).toBeVisible();
+  });
+
+  test.each([
+    ['rain', 'Raining, so indoor places come first'],
+    ['snow', 'Snowing, so indoor places come first'],
+    ['cloud', 'Midday, so restaurants come first'],
+  ])('explains the suggestions for %s', async (condition, expected) => {
+    await renderApp({
+      routes: { 'GET /weather': buildWeather({ condition }) },
+    });
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test.each([
+    ['cloud', 'rain', 'Rain from 15:00'],
+    ['rain', 'cloud', 'Dry from 15:00'],
+  ])(
+    'announces a change from %s to %s',
+    async (condition, nextCondition, expected) => {
+      const change = {
+        condition: nextCondition,
+        startsAt: '2027-02-03T14:00:00Z',
+      };
+      await renderApp({
+        routes: { 'GET /weather': buildWeather({ condition, change }) },
+      });
+
+      expect(screen.getByText(expected)).toBeVisible();
+    },
+  );
+
+  test('applies an announced change when it starts', async () => {
+    const change = { condition: 'rain', startsAt: '2027-02-03T11:01:00Z' };
+    await renderApp({ routes: { 'GET /weather': buildWeather({ change }) } });
+
+    await advanceMinutes(1);
+
+    expect(screen.getByText('Rain')).toBeVisible();
+  });
+
+  test('says when the server no longer has a forecast', async () => {
+    const { api } = await renderApp();
+
+    api.routes['GET /weather'] = WEATHER_UNAVAILABLE;
+    await returnToForeground();
+
+    expect(screen.getByText('Weather unavailable')).toBeVisible();
+  });
+
+  test.each([
+    ['12:29', 'Cloudy'],
+    ['12:31', 'Weather unavailable'],
+  ])(
+    'offline at %s, shows the weather of 12:00 as "%s"',
+    async (time, expected) => {
+      const { api, dependencies } = await renderApp();
+
+      api.isOffline = true;
+      jest.setSystemTime(new Date(`2027-02-03T${time}:00+01:00`));
+      await restartApp(dependencies);
+
+      expect(screen.getByText(expected)).toBeVisible();
+    },
+  );
+});
+
+describe('suggestions', () => {
+  test.each([
+    ['is unavailable', WEATHER_UNAVAILABLE],
+    ['is still loading', withholdResponse],
+  ])('follow the time alone when the weather %s', async (_, response) => {
+    await renderApp({ time: AFTERNOON, routes: { 'GET /weather': response } });
+
+    expect(getSuggestionNames()).toEqual([
+      'Cafés',
+      'Parks',
+      'Attractions',
+      'Restaurants',
+    ]);
+  });
+
+  test('follow the clock while the app is open', async () => {
+    await renderApp({ time: '2027-02-03T22:59:00+01:00' });
+
+    await advanceMinutes(1);
+
+    expect(getSuggestionNames()).toEqual(['Bars']);
+  });
+
+  test('follow the weather while the app is open', async () => {
+    const { api } = await renderApp({ time: AFTERNOON });
+
+    api.routes['GET /weather'] = buildWeather({ condition: 'rain' });
+    await advanceMinutes(5);
+
+    expect(getSuggestionNames()).toEqual([
+      'Cafés',
+      'Restaurants',
+      'Museums',
+      'Entertainment',
+    ]);
+  });
+});
+
+describe('the nearest places', () => {
+  test('are limited to three', async () => {
+    const places = ['A', 'B', 'C', 'D'].map(name =>
+      buildPlace({ id: name, name }),
+    );
+    await renderApp({ routes: { 'GET /places': createPageResponse(places) } });
+
+    expect(getRowNames()).toEqual(['A', 'B', 'C']);
+  });
+
+  test("ignore the list's category and sort", async () => {
+    const { api } = await renderApp({
+      search: { category: 'park', sort: 'rating' },
+    });
+
+    expect(api.getLastRequest('GET /places').params).toMatchObject({
+      category: 'restaurant',
+      sort: 'distance',
+    });
+  });
+
+  test('follow the Open now switch', async () => {
+    const { api } = await renderApp();
+
+    await pressControl('Open now', 'switch');
+
+    expect(api.getLastRequest('GET /places').params.openNow).toBe(true);
+  });
+
+  test('name the filters that apply to them', async () => {
+    await renderApp({ search: { wheelchair: true, diet: 'vegan' } });
+
+    expect(
+      screen.getByText('Filters: Wheelchair accessible, Vegan'),
+    ).toBeVisible();
+  });
+
+  test('say when there are none', async () => {
+    await renderApp({ routes: { 'GET /places': createPageResponse([]) } });
+
+    expect(
+      screen.getByText('No matching place is listed within 2 km.'),
+    ).toBeVisible();
+  });
+
+  test('can be requested again after a failure', async () => {
+    const { api } = await renderApp({
+      routes: { 'GET /places': createErrorResponse(503) },
+    });
+
+    api.routes['GET /places'] = createPageResponse([buildPlace()]);
+    await pressControl('Try again');
+
+    expect(getRowNames()).toEqual(['Café Uno']);
+  });
+});
+
+test.each([
+  ['Cafés', 'Cafés'],
+  ['Pharmacies', 'Pharmacies'],
+  ['See all', 'Restaurants'],
+])('"%s" opens the list of %s', async (buttonName, expected) => {
+  await renderApp();
+
+  await pressControl(buttonName);
+
+  expect(screen.getByRole('radio', { name: expected })).toBeChecked();
+});
+
+test('a cold start shows the cached Home before any response or position', async () => {
+  const { api, dependencies } = await renderApp();
+
+  for (const route of Object.keys(api.routes)) {
+    api.routes[route] = withholdResponse;
+  }
+  dependencies.location.getCurrentPosition.mockImplementation(withholdResponse);
+  await restartApp(dependencies);
+
+  expect(screen.getByText('8°C')).toBeVisible();
+  expect(getRowNames()).toEqual(['Café Uno']);
+});

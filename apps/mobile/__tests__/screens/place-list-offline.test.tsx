@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceMinutes,
+  getRowNames,
+  moveDevice,
+  renderPlaceList,
+  withholdResponse,
+} from '../helpers/place-list';
+import { buildPlace } from '../helpers/record-builders';
+import {
+  pressControl,
+  restartApp,
+  returnToForeground,
+} from '../helpers/render-app';
+
+const NEXT_DAY = new Date('2027-02-04T12:00:00+01:00');
+
+async function restartOffline({ api, dependencies }, chipName = 'All places') {
+  api.isOffline = true;
+  await restartApp(dependencies);
+  await pressControl(chipName);
+}
+
+test('an offline start shows the last list under a banner', async () => {
+  await restartOffline(await renderPlaceList());
+
+  expect(screen.getByText(/You're offline. Last updated/)).toBeVisible();
+  expect(getRowNames()).toEqual(['Café Uno']);
+});
+
+test('a cached row does not claim to be open', async () => {
+  await restartOffline(await renderPlaceList());
+
+  expect(screen.getByTestId('place-row')).not.toHaveTextContent(/Open/);
+});
+
+test("yesterday's row does not claim to be open while the list reloads", async () => {
+  const { api } = await renderPlaceList();
+
+  api.routes['GET /places'] = withholdResponse;
+  jest.setSystemTime(NEXT_DAY);
+  await returnToForeground();
+
+  expect(screen.getByTestId('place-row')).not.toHaveTextContent(/Open/);
+});
+
+test('an expired Open now list does not claim that nothing is open', async () => {
+  const app = await renderPlaceList({
+    search: { openNow: true },
+    places: [buildPlace({ closesAt: '2027-02-03T18:00:00+01:00' })],
+  });
+
+  jest.setSystemTime(NEXT_DAY);
+  await restartOffline(app);
+
+  expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('a category that is not cached offers the last list', async () => {
+  await restartOffline(await renderPlaceList(), 'Museums');
+
+  await pressControl('Show my last list');
+
+  expect(screen.getByRole('radio', { name: 'All places' })).toBeChecked();
+});
+
+test('after a small move offline, the cached list has distances from the new position', async () => {
+  const { api, dependencies } = await renderPlaceList();
+
+  api.isOffline = true;
+  await moveDevice(dependencies, 700);
+
+  expect(screen.getByTestId('place-row')).toHaveTextContent(/700 m/);
+});
+
+test('a small move keeps the rows while the new ones load', async () => {
+  const { api, dependencies } = await renderPlaceList();
+
+  api.routes['GET /location'] = withholdResponse;
+  api.routes['GET /places'] = withholdResponse;
+  await moveDevice(dependencies, 100);
+
+  expect(getRowNames()).toEqual(['Café Uno']);
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
+test("a long move does not show another area's places", async () => {
+  const { api, dependencies } = await renderPlaceList();
+
+  api.isOffline = true;
+  await moveDevice(dependencies, 10_000);
+
+  expect(getRowNames()).toEqual([]);
+});
+
+test('the opening status returns with the connection', async () => {
+  const app = await renderPlaceList();
+  await restartOffline(app);
+
+  app.api.isOffline = false;
+  await advanceMinutes(1);
+
+  expect(screen.getByTestId('place-row')).toHaveTextContent(/Café · Open/);
+});

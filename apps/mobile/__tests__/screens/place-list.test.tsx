@@ -1,0 +1,242 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse, createPageResponse } from '../helpers/mock-api';
+import {
+  advanceMinutes,
+  getRowNames,
+  pullToRefresh,
+  renderPlaceList,
+  withholdResponse,
+} from '../helpers/place-list';
+import { buildPlace, PREMIUM_ACCOUNT } from '../helpers/record-builders';
+import { pressControl } from '../helpers/render-app';
+
+const IN_ONE_MINUTE = '2027-02-03T12:01:00+01:00';
+
+describe('a row', () => {
+  test('shows name, rating, distance, category and address', async () => {
+    await renderPlaceList({ places: [buildPlace({ rating: 9 })] });
+
+    expect(screen.getByTestId('place-row')).toHaveTextContent(
+      /Café Uno.*Café · Open.*Graben 1.*9\.0.*320 m/,
+    );
+  });
+
+  test('gives a screen reader all of its content', async () => {
+    await renderPlaceList({
+      places: [buildPlace({ wheelchair: 'yes', diet: 'vegan' })],
+    });
+
+    expect(screen.getByTestId('place-row')).toHaveAccessibleName(
+      'Café Uno, Café, Open, Rated 8.4 out of 10, 320 m, Graben 1, Wheelchair accessible, Vegan',
+    );
+  });
+
+  test.each([
+    [{ rating: null }, 'Not rated'],
+    [{ rating: 0 }, '0.0'],
+    [{ name: '皇居東御苑', englishName: 'East Gardens' }, 'East Gardens'],
+    [{ wheelchair: 'limited' }, 'Limited access'],
+  ])('with %j shows "%s"', async (overrides, expected) => {
+    await renderPlaceList({ places: [buildPlace(overrides)] });
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test.each([null, 'no'])(
+    'with wheelchair %s has no access badge',
+    async wheelchair => {
+      await renderPlaceList({ places: [buildPlace({ wheelchair })] });
+
+      expect(screen.getByTestId('place-row')).not.toHaveTextContent(/access/i);
+    },
+  );
+
+  test('counts down to its closing time', async () => {
+    await renderPlaceList({
+      places: [buildPlace({ closesAt: '2027-02-03T12:26:00+01:00' })],
+    });
+
+    await advanceMinutes(1);
+
+    expect(screen.getByText('Closes in 25 min')).toBeVisible();
+  });
+
+  test('leaves an Open now list at its closing time, before any response', async () => {
+    const { api } = await renderPlaceList({
+      search: { openNow: true },
+      places: [
+        buildPlace({ closesAt: IN_ONE_MINUTE }),
+        buildPlace({ id: 'node/2', name: 'Bar Due' }),
+      ],
+    });
+
+    api.routes['GET /places'] = withholdResponse;
+    await advanceMinutes(1);
+
+    expect(getRowNames()).toEqual(['Bar Due']);
+  });
+
+  test('gets its closing time once it has opened', async () => {
+    const { api } = await renderPlaceList({
+      places: [buildPlace({ openNow: false, opensAt: IN_ONE_MINUTE })],
+    });
+
+    api.routes['GET /places'] = createPageResponse([
+      buildPlace({ closesAt: '2027-02-03T12:31:00+01:00' }),
+    ]);
+    await advanceMinutes(1);
+
+    expect(screen.getByText('Closes in 30 min')).toBeVisible();
+  });
+});
+
+describe('the filters', () => {
+  test.each([
+    ['Bars', 'radio', { category: 'bar' }],
+    ['Rating', 'radio', { sort: 'rating' }],
+    ['Open now', 'checkbox', { openNow: true }],
+    ['Wheelchair', 'checkbox', { wheelchair: true }],
+    ['Vegan', 'checkbox', { diet: 'vegan' }],
+  ])('send "%s" to the server', async (name, role, expected) => {
+    const { api } = await renderPlaceList();
+
+    await pressControl(name, role);
+
+    expect(api.getLastRequest('GET /places').params).toMatchObject({
+      category: undefined,
+      ...expected,
+    });
+  });
+
+  test('do not apply a diet to parks', async () => {
+    const { api } = await renderPlaceList({ search: { diet: 'vegan' } });
+
+    await pressControl('Parks', 'radio');
+
+    expect(api.getLastRequest('GET /places').params).toMatchObject({
+      category: 'park',
+      diet: undefined,
+    });
+  });
+});
+
+describe('an empty Open now list', () => {
+  function renderEmptyList({
+    opensAt = '2027-02-04T07:00:00+01:00',
+    ...options
+  } = {}) {
+    const nextOpeningPlace = buildPlace({
+      name: 'Early Bakery',
+      openNow: false,
+      opensAt,
+    });
+    return renderPlaceList({
+      search: { openNow: true },
+      routes: {
+        'GET /places': ({ params }) =>
+          createPageResponse(params.openNow ? [] : [buildPlace()]),
+        'GET /opening-summary': { nextOpeningPlace, unknownHoursCount: 12 },
+      },
+      ...options,
+    });
+  }
+
+  test('says that nothing is open', async () => {
+    await renderEmptyList();
+
+    expect(screen.getByText('Nothing open here right now')).toBeVisible();
+  });
+
+  test('says which place opens next, and when', async () => {
+    await renderEmptyList();
+
+    expect(getRowNames()).toEqual(['Early Bakery']);
+    expect(screen.getByText('Tomorrow, 07:00')).toBeVisible();
+  });
+
+  test('counts the places without hours', async () => {
+    await renderEmptyList();
+
+    expect(screen.getByText(/12 nearby places list no hours/)).toBeVisible();
+  });
+
+  test('fills when the next place opens', async () => {
+    const { api } = await renderEmptyList({ opensAt: IN_ONE_MINUTE });
+
+    api.routes['GET /places'] = createPageResponse([buildPlace()]);
+    await advanceMinutes(1);
+
+    expect(getRowNames()).toEqual(['Café Uno']);
+  });
+
+  test('offers to turn off Open now', async () => {
+    await renderEmptyList();
+
+    await pressControl('Turn off Open now');
+
+    expect(getRowNames()).toEqual(['Café Uno']);
+  });
+
+  test('widens the radius for a Premium user', async () => {
+    const { api } = await renderEmptyList({ account: PREMIUM_ACCOUNT });
+
+    await pressControl('Widen radius to 5 km');
+
+    expect(api.getLastRequest('GET /places').params.radiusM).toBe(5000);
+  });
+
+  test('opens the Paywall when a free user widens the radius', async () => {
+    await renderEmptyList();
+
+    await pressControl('Widen radius to 5 km');
+
+    expect(screen.getByText('Cityvane Premium')).toBeOnTheScreen();
+  });
+
+  test('does not offer to widen the largest radius', async () => {
+    await renderEmptyList({
+      account: PREMIUM_ACCOUNT,
+      search: { openNow: true, radiusM: 25_000 },
+    });
+
+    expect(screen.queryByText(/Widen radius/)).toBeNull();
+  });
+});
+
+test('the list shows a skeleton while it loads', async () => {
+  await renderPlaceList({ routes: { 'GET /places': withholdResponse } });
+
+  expect(screen.getByRole('progressbar')).toBeVisible();
+});
+
+test('a failed list can be requested again', async () => {
+  const { api } = await renderPlaceList({
+    routes: { 'GET /places': createErrorResponse(503) },
+  });
+
+  api.routes['GET /places'] = createPageResponse([buildPlace()]);
+  await pressControl('Try again');
+
+  expect(getRowNames()).toEqual(['Café Uno']);
+});
+
+test('pulling down reloads the list', async () => {
+  const { api } = await renderPlaceList();
+
+  api.routes['GET /places'] = createPageResponse([
+    buildPlace({ name: 'Bar Due' }),
+  ]);
+  await pullToRefresh();
+
+  expect(getRowNames()).toEqual(['Bar Due']);
+});
+
+test("the credit opens OpenStreetMap's copyright page", async () => {
+  const { dependencies } = await renderPlaceList();
+
+  await pressControl('© OpenStreetMap contributors', 'link');
+
+  expect(dependencies.system.openUrl).toHaveBeenCalledWith(
+    'https://www.openstreetmap.org/copyright',
+  );
+});
