@@ -1,11 +1,12 @@
 import { beforeEach, expect, test } from 'vitest';
+import { refreshSchedules } from '../../services/schedule.service';
 import { insertPlaceWithHours, sendGetRequest } from '../helpers/place-helpers';
 import {
   insertCity,
   insertPremiumUser,
   VIENNA_CENTER,
 } from '../helpers/row-builders';
-import { TEST_TIME } from '../helpers/test-clock';
+import { createTestClock, TEST_TIME } from '../helpers/test-clock';
 import { setUpDatabase } from '../helpers/test-database';
 
 const { database } = await setUpDatabase();
@@ -208,4 +209,40 @@ test("openNow accepts a referenceTime with another timezone's offset", async () 
 
   // 19:30 on Saturday in Toronto is 01:30 on Sunday in Vienna.
   expect(await countPlacesOpenAt('2027-02-06T19:30:00-05:00')).toBe(1);
+});
+
+test.each([
+  ['18:00-02:00', '2027-02-04T01:59:59.999+01:00'],
+  ['18:00-02:01', '2027-02-04T02:00:00+01:00'],
+  ['04:59-12:00', '2027-02-04T04:59:59.999+01:00'],
+  ['05:00-12:00', '2027-02-04T05:00:00+01:00'],
+  ['24/7', '2027-02-04T03:00:00+01:00'],
+  ['Sa 22:00-03:00', '2027-10-31T02:30:00+01:00'],
+])(
+  'openNow lists %s at %s, around the night that the index singles out',
+  async (openingHours, now) => {
+    await insertPlaceWithHours(database, openingHours, { now });
+
+    expect(await countPlacesOpenAt(now, now)).toBe(1);
+  },
+);
+
+test('openNow lists night hours that a later expansion adds', async () => {
+  const now = '2027-07-03T03:00:00+02:00';
+  await insertPlaceWithHours(database, '10:00-18:00; Jul 10:00-04:00');
+
+  await refreshSchedules({ database, clock: createTestClock(now) });
+
+  expect(await countPlacesOpenAt(now, now)).toBe(1);
+});
+
+test('openNow at night lists a place across a timezone border, where it is morning', async () => {
+  const timezone = 'Europe/Helsinki';
+  await insertCity(database, { key: 'neighbour', timezone });
+  await insertPlaceWithHours(database, '05:00-12:00', {
+    city_key: 'neighbour',
+    timezone,
+  });
+
+  expect(await countPlacesOpenAt('2027-02-04T04:30:00+01:00')).toBe(1);
 });

@@ -21,6 +21,8 @@ CREATE TABLE places (
   wheelchair text CHECK (wheelchair IN ('yes', 'limited', 'no')),
   diet text CHECK (diet IN ('vegetarian', 'vegan')),
   schedule_id integer REFERENCES schedules,
+  -- 0 without a schedule, 2 if the schedule is ever open at night, else 1.
+  hours_level smallint NOT NULL,
   -- refreshPlaceAggregates derives the next three columns.
   rating numeric(3, 1) CHECK (rating BETWEEN 0 AND 10),
   price smallint,
@@ -34,21 +36,58 @@ CREATE INDEX places_schedule_id_index ON places (schedule_id) WHERE schedule_id 
 
 -- One index serves both sorts as a nearest-neighbour scan. Its partial copies let a category's
 -- scan skip the other categories, so each id in PLACE_CATEGORY_IDS needs one.
-CREATE INDEX places_position_index ON places USING gist (position, rating_rank);
-CREATE INDEX places_restaurant_index ON places USING gist (position, rating_rank) WHERE category_ids && '{restaurant}';
-CREATE INDEX places_cafe_index ON places USING gist (position, rating_rank) WHERE category_ids && '{cafe}';
-CREATE INDEX places_bakery_index ON places USING gist (position, rating_rank) WHERE category_ids && '{bakery}';
-CREATE INDEX places_breakfast_index ON places USING gist (position, rating_rank) WHERE category_ids && '{breakfast}';
-CREATE INDEX places_bar_index ON places USING gist (position, rating_rank) WHERE category_ids && '{bar}';
-CREATE INDEX places_park_index ON places USING gist (position, rating_rank) WHERE category_ids && '{park}';
-CREATE INDEX places_attraction_index ON places USING gist (position, rating_rank) WHERE category_ids && '{attraction}';
-CREATE INDEX places_museum_index ON places USING gist (position, rating_rank) WHERE category_ids && '{museum}';
-CREATE INDEX places_entertainment_index ON places USING gist (position, rating_rank) WHERE category_ids && '{entertainment}';
-CREATE INDEX places_shopping_index ON places USING gist (position, rating_rank) WHERE category_ids && '{shopping}';
-CREATE INDEX places_library_index ON places USING gist (position, rating_rank) WHERE category_ids && '{library}';
-CREATE INDEX places_playground_index ON places USING gist (position, rating_rank) WHERE category_ids && '{playground}';
-CREATE INDEX places_grocery_index ON places USING gist (position, rating_rank) WHERE category_ids && '{grocery}';
-CREATE INDEX places_pharmacy_index ON places USING gist (position, rating_rank) WHERE category_ids && '{pharmacy}';
+CREATE INDEX places_position_index ON places USING gist (hours_level, position, rating_rank);
+CREATE INDEX places_restaurant_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{restaurant}';
+CREATE INDEX places_cafe_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{cafe}';
+CREATE INDEX places_bakery_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{bakery}';
+CREATE INDEX places_breakfast_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{breakfast}';
+CREATE INDEX places_bar_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{bar}';
+CREATE INDEX places_park_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{park}';
+CREATE INDEX places_attraction_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{attraction}';
+CREATE INDEX places_museum_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{museum}';
+CREATE INDEX places_entertainment_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{entertainment}';
+CREATE INDEX places_shopping_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{shopping}';
+CREATE INDEX places_library_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{library}';
+CREATE INDEX places_playground_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{playground}';
+CREATE INDEX places_grocery_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{grocery}';
+CREATE INDEX places_pharmacy_index ON places USING gist (hours_level, position, rating_rank) WHERE category_ids && '{pharmacy}';
+
+-- Few places are open at night, from 02:00 to 05:00 local time, so Open now would test thousands
+-- of schedules then. hours_level lets the index skip those places. Triggers keep it current.
+CREATE FUNCTION overlaps_night(starts_at timestamptz, ends_at timestamptz, timezone text) RETURNS boolean
+LANGUAGE sql STABLE
+RETURN (ends_at - interval '1 millisecond') AT TIME ZONE timezone
+  -- The start of the first night that ends after starts_at.
+  >= (starts_at AT TIME ZONE timezone - interval '5 hours')::date + 1 + time '02:00';
+
+CREATE FUNCTION get_hours_level(schedule schedules) RETURNS smallint LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  PERFORM FROM unnest(schedule.open_intervals) AS period
+  WHERE overlaps_night(lower(period), upper(period), schedule.timezone) LIMIT 1;
+  RETURN CASE WHEN FOUND THEN 2 ELSE 1 END;
+END $$;
+
+CREATE FUNCTION set_hours_level() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.hours_level = coalesce((SELECT get_hours_level(schedules) FROM schedules WHERE id = NEW.schedule_id), 0);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER set_hours_level
+BEFORE INSERT OR UPDATE OF schedule_id ON places
+FOR EACH ROW EXECUTE FUNCTION set_hours_level();
+
+CREATE FUNCTION update_hours_levels() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  new_level smallint = get_hours_level(NEW);
+BEGIN
+  UPDATE places SET hours_level = new_level WHERE schedule_id = NEW.id AND hours_level <> new_level;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_hours_levels
+AFTER UPDATE OF open_intervals ON schedules
+FOR EACH ROW EXECUTE FUNCTION update_hours_levels();
 
 CREATE TABLE neighbourhoods (
   source_id integer NOT NULL REFERENCES sources ON DELETE CASCADE,

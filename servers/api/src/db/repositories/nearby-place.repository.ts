@@ -33,13 +33,21 @@ const SORTS: Record<PlaceSort, { sortRank: string; scanOrder: string }> = {
   },
 };
 
+/** A place has its city's timezone, so the night level applies if it is night in every city in range. */
+const MIN_HOURS_LEVEL = `CASE
+  WHEN $7::timestamptz IS NULL THEN 0
+  WHEN (SELECT bool_and(overlaps_night($6, $7, timezone)) FROM cities
+        WHERE position <-> (SELECT to_position($1, $2)) <= radius_km * 1000 + $3) THEN 2
+  ELSE 1 END::smallint`;
+
 /**
  * Selected in a materialized CTE, so that `origin` is computed once and the plan does not depend
  * on the values. PostgreSQL then reuses one plan for each prepared statement.
  */
 const CRITERIA_COLUMNS = `to_position($1, $2) AS origin, $3::float8 AS max_chord_m,
   $4::boolean AS requires_wheelchair_access, $5::text AS required_diet,
-  $6::timestamptz AS reference_time, $7::timestamptz AS open_until`;
+  $6::timestamptz AS reference_time, $7::timestamptz AS open_until,
+  ${MIN_HOURS_LEVEL} AS min_hours_level`;
 
 function toCriteriaValues(criteria: PlaceCriteria): unknown[] {
   const earthDiameterM = 2 * EARTH_RADIUS_M;
@@ -62,12 +70,13 @@ function buildConditions(categoryIds: PlaceCategoryId[]): string {
       : 'true';
   return `position <@ cube_enlarge(origin, max_chord_m, 3)
     AND ${CHORD_M} <= max_chord_m
+    AND hours_level >= min_hours_level
     AND ${categoryCondition}
     AND (NOT requires_wheelchair_access OR wheelchair = 'yes')
     AND (required_diet IS NULL OR diet IN (required_diet, 'vegan'))
-    AND (open_until IS NULL OR (schedule_id IS NOT NULL AND (
+    AND (open_until IS NULL OR (
       SELECT open_intervals @> tstzrange(reference_time, open_until)
-      FROM schedules WHERE schedules.id = schedule_id)))`;
+      FROM schedules WHERE schedules.id = schedule_id))`;
 }
 
 export async function listNearbyPlaces(
