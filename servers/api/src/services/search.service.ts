@@ -1,5 +1,6 @@
 import {
   getDistanceM,
+  MAX_SEARCH_QUERY_LENGTH,
   type Coordinates,
   type SearchQuery,
   type SearchResult,
@@ -142,11 +143,13 @@ export async function searchNames(
   query: SearchQuery,
 ): Promise<SearchResult[]> {
   const origin = parseOptionalOrigin(query);
-  if (normalizeName(query.q) === '') {
+  // Normalization expands some characters to as many as 18.
+  const input = query.q.normalize('NFKC').slice(0, MAX_SEARCH_QUERY_LENGTH);
+  if (normalizeName(input) === '') {
     return [];
   }
   for (const strategy of [searchAsTyped, searchWithTypo, searchInNamedCity]) {
-    const results = await strategy(database, query.q, origin);
+    const results = await strategy(database, input, origin);
     if (results.length > 0) {
       return results.slice(0, RESULT_LIMIT);
     }

@@ -5,6 +5,8 @@ import type { Queryable } from '../database';
 // Terms are read in alphabetical order, in which an exact name comes first.
 const NEAREST_CITY_TERM_LIMIT = 1000;
 const WORLD_TERM_LIMIT = 200;
+/** One rare word finds a name, and long words tend to be rare. */
+const MAX_LOOKUP_WORD_COUNT = 3;
 
 const STARTS_WITH_PREFIX = `term BETWEEN prefix AND prefix || U&'\\+10FFFF'`;
 const OPTIONAL_ORIGIN =
@@ -100,7 +102,7 @@ export async function listMatchingNames(
   const { rows } = await database.query<NameMatch>({
     name: 'list-matching-names',
     text: `WITH request AS MATERIALIZED (
-             SELECT ${OPTIONAL_ORIGIN} AS origin, $3::text[] AS phrases, $4::text[] AS words,
+             SELECT ${OPTIONAL_ORIGIN} AS origin, $3::text[] AS phrases, $4::text[] AS lookup_words,
                $5::text[] AS word_patterns, $6::integer AS row_limit
            ),
            nearest_city AS (
@@ -115,9 +117,9 @@ export async function listMatchingNames(
                         WHEN search_name = prefix THEN 0
                         WHEN starts_with(search_name, prefix) THEN 1
                         ELSE 2 END) AS match_rank
-             FROM request, unnest(phrases || words) AS prefix, LATERAL (
+             FROM request, unnest(phrases || lookup_words) AS prefix, LATERAL (
                ${selectTerms('city_key = (SELECT key FROM nearest_city)', NEAREST_CITY_TERM_LIMIT)}
-               UNION ALL ${selectTerms('place_id IS NOT NULL', WORLD_TERM_LIMIT)}
+               UNION ALL ${selectTerms('true', WORLD_TERM_LIMIT)}
                UNION ALL ${selectTerms('neighbourhood_id IS NOT NULL', WORLD_TERM_LIMIT)}
              ) AS terms
              WHERE prefix = ANY (phrases) OR ' ' || search_name LIKE ALL (word_patterns)
@@ -138,7 +140,9 @@ export async function listMatchingNames(
       origin?.lat,
       origin?.lng,
       phrases,
-      words,
+      words
+        .toSorted((first, second) => second.length - first.length)
+        .slice(0, MAX_LOOKUP_WORD_COUNT),
       words.map(word => `% ${word}%`),
       limit,
     ],
