@@ -3,6 +3,8 @@ import { isConnectionError } from './connection-error';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
+/** A new connection plans every prepared statement again, so a quiet API keeps its connections. */
+const IDLE_TIMEOUT_MS = 300_000;
 
 /**
  * PostgreSQL cannot estimate how many places a box contains. With the default random_page_cost,
@@ -26,6 +28,7 @@ export function createDatabase(
   const database = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
