@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { PLACE_TILE_SIZE, PlaceRow } from '../../components/PlaceRow';
+import { PlaceRow, usePlaceTileSize } from '../../components/PlaceRow';
 import { RADII, SPACING } from '../../constants/theme.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useReferenceTime } from '../../hooks/useReferenceTime';
@@ -27,6 +27,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
   onRemove,
 }: SavedPlaceRowProps): ReactElement {
   const { t } = useTranslation();
+  const tileSize = usePlaceTileSize();
   const styles = useStyles();
   const point = useSearchPoint();
   const referenceTime = useReferenceTime();
@@ -53,7 +54,9 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
   }
   return (
     <View style={styles.unlistedRow}>
-      <View style={styles.unlistedTile}>
+      <View
+        style={[styles.unlistedTile, { width: tileSize, height: tileSize }]}
+      >
         <Icon icon={faStoreSlash} size={24} color="textMuted" />
       </View>
       <View accessible style={styles.texts}>
@@ -79,8 +82,6 @@ const useStyles = createThemedStyles(colors => ({
   unlistedTile: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: PLACE_TILE_SIZE,
-    height: PLACE_TILE_SIZE,
     borderRadius: RADII.image,
     backgroundColor: colors.surface,
   },
