@@ -9,17 +9,19 @@ test('the app starts at Home once onboarding is complete', async ({
   await expect(page.getByRole('tab', { name: /Home/ })).toBeVisible();
 });
 
-test('a choice in the panel changes the control on the server', async ({
+test('weather chosen in the panel replaces the app’s cached weather', async ({
+  app,
   page,
-  server,
 }) => {
+  await app.launch({ controls: { weather: 'clear' } });
+  await app.waitUntilCached('tempC');
   await page.goto('/');
 
-  await page.getByLabel('Weather').selectOption('Rain');
+  await page.getByLabel('Weather').selectOption('Rain starts soon');
 
-  await expect
-    .poll(async () => (await server.getStatus()).controls.weather)
-    .toBe('rain');
+  await expect(
+    page.frameLocator('iframe').getByText('Rain from 14:00'),
+  ).toBeVisible();
 });
 
 test('the panel sets the clock in the timezone of the chosen city', async ({

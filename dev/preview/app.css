@@ -21,3 +21,9 @@ body,
 input:focus {
   outline: none;
 }
+
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #000;
+  }
+}

@@ -13,7 +13,10 @@ export function restartApp(): void {
 
 /** Also drops the app's cached responses, which would otherwise count as fresh. */
 export function restartAppWithoutCache(): void {
-  localStorage.removeItem(QUERY_CACHE_KEY);
+  // The app can write its cache until its page unloads.
+  getAppWindow()?.addEventListener('pagehide', () =>
+    localStorage.removeItem(QUERY_CACHE_KEY),
+  );
   restartApp();
 }
 
