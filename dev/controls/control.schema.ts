@@ -5,13 +5,9 @@ const PermissionStatusSchema = StringEnum([
   'undetermined',
   'granted',
   'denied',
-] as const);
+]);
 
-const ResponseModeSchema = StringEnum([
-  'normal',
-  'empty',
-  'unavailable',
-] as const);
+const ResponseModeSchema = StringEnum(['normal', 'empty', 'unavailable']);
 
 /** The settings of every stand-in. The dev server holds them for the preview, a phone and tests. */
 export const ControlsSchema = Type.Object({
@@ -19,8 +15,8 @@ export const ControlsSchema = Type.Object({
   locationPermission: PermissionStatusSchema,
   notificationsPermission: PermissionStatusSchema,
   /** The user's answer when the app requests an undetermined permission. */
-  permissionAnswer: StringEnum(['granted', 'denied'] as const),
-  network: StringEnum(['online', 'slow', 'timeout', 'offline'] as const),
+  permissionAnswer: StringEnum(['granted', 'denied']),
+  network: StringEnum(['online', 'slow', 'timeout', 'offline']),
   weather: StringEnum([
     'forecast',
     'clear',
@@ -31,16 +27,11 @@ export const ControlsSchema = Type.Object({
     'rainSoon',
     'drySoon',
     'unavailable',
-  ] as const),
+  ]),
   placesResponse: ResponseModeSchema,
   eventsResponse: ResponseModeSchema,
   guideResponse: ResponseModeSchema,
-  billingOutcome: StringEnum([
-    'success',
-    'cancel',
-    'failure',
-    'unconfirmed',
-  ] as const),
+  billingOutcome: StringEnum(['success', 'cancel', 'failure', 'unconfirmed']),
 });
 export type Controls = Static<typeof ControlsSchema>;
 
@@ -51,7 +42,7 @@ export const SystemActionSchema = Type.Object({
     'shareText',
     'addCalendarEntry',
     'openSettings',
-  ] as const),
+  ]),
   detail: Type.String(),
 });
 export type SystemAction = Static<typeof SystemActionSchema>;

@@ -8,7 +8,6 @@ import {
   drawTree,
   getNoise,
   moveShape,
-  pickColor,
   repeatShape,
   SHADOW_FILL,
 } from './shapes';
