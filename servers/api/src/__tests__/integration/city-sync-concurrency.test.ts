@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createCityDirectory,
   listPlaceIds,
@@ -44,7 +44,7 @@ async function killSyncMidway(city) {
 }
 
 describe('a sync in progress', () => {
-  it('shows readers the old rows', async () => {
+  test('shows readers the old rows', async () => {
     const city = await createOutdatedCity();
     const unblockImports = await blockImports();
     const sync = city.syncSources(SOURCES);
@@ -57,7 +57,7 @@ describe('a sync in progress', () => {
     expect(visibleIds).toEqual(OLD_IDS);
   });
 
-  it('makes a second sync wait, which then finds nothing to do', async () => {
+  test('makes a second sync wait, which then finds nothing to do', async () => {
     const city = await createOutdatedCity();
     const unblockImports = await blockImports();
     const firstSync = city.syncSources(SOURCES);
@@ -73,12 +73,12 @@ describe('a sync in progress', () => {
 });
 
 describe('a sync that is killed midway', () => {
-  it('leaves the old rows', async () => {
+  test('leaves the old rows', async () => {
     await killSyncMidway(await createOutdatedCity());
     expect(await listPlaceIds(database)).toEqual(OLD_IDS);
   });
 
-  it('is completed by the next sync', async () => {
+  test('is completed by the next sync', async () => {
     const city = await createOutdatedCity();
     await killSyncMidway(city);
     await city.syncSources(SOURCES);

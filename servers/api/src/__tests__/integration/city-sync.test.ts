@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   createCityDirectory,
   createFeature,
@@ -43,7 +43,7 @@ async function countRows(tableName) {
 }
 
 describe('a sync', () => {
-  it('reports progress before each source', async () => {
+  test('reports progress before each source', async () => {
     const onProgress = vi.fn();
     await createCityDirectory(database, FILES).syncSources(
       { places: toEntries('a.json', 'b.json') },
@@ -55,7 +55,7 @@ describe('a sync', () => {
     ]);
   });
 
-  it("decodes a source with its entry's encoding", async () => {
+  test("decodes a source with its entry's encoding", async () => {
     const files = {
       'a.json': Buffer.from(
         toGeoJson(createFeature('node/1', { name: 'Süß' })),
@@ -68,7 +68,7 @@ describe('a sync', () => {
     expect(await listPlaceRows(database)).toMatchObject([{ name: 'Süß' }]);
   });
 
-  it('names an invalid city file', async () => {
+  test('names an invalid city file', async () => {
     await expect(
       createCityDirectory(database).syncSources({ radius: 5 }),
     ).rejects.toThrow('city.yml: the file has the unknown key "radius"');
@@ -76,7 +76,7 @@ describe('a sync', () => {
 });
 
 describe('a failed source', () => {
-  it.each([
+  test.each([
     ['truncated', FILES['a.json'].slice(0, 100)],
     ['empty', ''],
     ['HTML', '<html>Bad gateway</html>'],
@@ -94,14 +94,14 @@ describe('a failed source', () => {
     expect(await listPlaceIds(database)).toEqual(THREE_IDS);
   });
 
-  it('does not stop the other sources', async () => {
+  test('does not stop the other sources', async () => {
     await createSyncedCity({ places: toEntries('missing.json', 'b.json') });
     expect(await listPlaceIds(database)).toEqual(['node/4']);
   });
 });
 
 describe('a second sync', () => {
-  it('skips unchanged sources and rewrites no place', async () => {
+  test('skips unchanged sources and rewrites no place', async () => {
     const city = await createSyncedCity(SOURCES);
     const rows = await listPlaceRows(database);
 
@@ -115,7 +115,7 @@ describe('a second sync', () => {
     expect(await listPlaceRows(database)).toEqual(rows);
   });
 
-  it('imports details and events again after the places changed', async () => {
+  test('imports details and events again after the places changed', async () => {
     const city = await createSyncedCity(SOURCES);
     city.writeFile('a.json', toGeoJson(...THREE_IDS, 'node/4'));
     expect(listStatuses(await city.syncSources(SOURCES))).toEqual([
@@ -125,14 +125,14 @@ describe('a second sync', () => {
     ]);
   });
 
-  it('keeps the places of every source when all are imported again', async () => {
+  test('keeps the places of every source when all are imported again', async () => {
     const settings = { places: toEntries('a.json', 'b.json') };
     const city = await createSyncedCity(settings);
     await city.syncSources(settings, { isForced: true });
     expect(await listPlaceIds(database)).toEqual([...THREE_IDS, 'node/4']);
   });
 
-  it('imports only the events again on another day', async () => {
+  test('imports only the events again on another day', async () => {
     const city = await createSyncedCity(SOURCES);
     const reports = await city.syncSources(SOURCES, {
       now: '2027-02-04T11:00:00Z',
@@ -144,13 +144,13 @@ describe('a second sync', () => {
     ]);
   });
 
-  it('applies changed city settings to an unchanged source', async () => {
+  test('applies changed city settings to an unchanged source', async () => {
     const city = await createSyncedCity({ places: toEntries('b.json') });
     await city.syncSources({ places: toEntries('b.json'), name: 'Wien' });
     expect(await listPlaceRows(database)).toMatchObject([{ address: 'Wien' }]);
   });
 
-  it('imports unchanged sources when forced', async () => {
+  test('imports unchanged sources when forced', async () => {
     const city = await createSyncedCity(SOURCES);
     const reports = await city.syncSources(SOURCES, { isForced: true });
     expect(listStatuses(reports)).toEqual(['imported', 'imported', 'imported']);
@@ -158,14 +158,14 @@ describe('a second sync', () => {
 });
 
 describe('a dry run', () => {
-  it('writes nothing', async () => {
+  test('writes nothing', async () => {
     await createCityDirectory(database, FILES).syncSources(SOURCES, {
       isDryRun: true,
     });
     expect(await countRows('cities')).toBe(0);
   });
 
-  it('reports what the real run does', async () => {
+  test('reports what the real run does', async () => {
     const city = createCityDirectory(database, FILES);
     const settings = {
       ...SOURCES,
@@ -185,14 +185,14 @@ describe('a dry run', () => {
 });
 
 describe('a places source that shrinks', () => {
-  it('may lose half of its places', async () => {
+  test('may lose half of its places', async () => {
     const city = createCityDirectory(database);
     await city.syncPlaces(['node/1', 'node/2']);
     await city.syncPlaces(['node/1']);
     expect(await listPlaceIds(database)).toEqual(['node/1']);
   });
 
-  it('fails when it would lose more than half, even beside new places', async () => {
+  test('fails when it would lose more than half, even beside new places', async () => {
     const city = createCityDirectory(database);
     await city.syncPlaces(THREE_IDS);
 
@@ -202,7 +202,7 @@ describe('a places source that shrinks', () => {
     expect(await listPlaceIds(database)).toEqual(THREE_IDS);
   });
 
-  it('may lose every place when forced', async () => {
+  test('may lose every place when forced', async () => {
     const city = createCityDirectory(database);
     await city.syncPlaces(THREE_IDS);
     await city.syncPlaces([], { isForced: true });
@@ -211,7 +211,7 @@ describe('a places source that shrinks', () => {
 });
 
 describe('a source that leaves the city file', () => {
-  it('loses its places', async () => {
+  test('loses its places', async () => {
     const city = await createSyncedCity({
       places: toEntries('a.json', 'b.json'),
     });
@@ -226,19 +226,19 @@ describe('a source that leaves the city file', () => {
     expect(await listPlaceIds(database)).toEqual(THREE_IDS);
   });
 
-  it('loses its ratings', async () => {
+  test('loses its ratings', async () => {
     const city = await createSyncedCity(SOURCES);
     await city.syncSources({ ...SOURCES, placeDetails: [] });
     expect((await listPlaceRows(database))[0].rating).toBeNull();
   });
 
-  it('loses its events', async () => {
+  test('loses its events', async () => {
     const city = await createSyncedCity(SOURCES);
     await city.syncSources({ ...SOURCES, events: [] });
     expect(await countRows('events')).toBe(0);
   });
 
-  it('hands its places to the same file under a new name', async () => {
+  test('hands its places to the same file under a new name', async () => {
     const city = await createSyncedCity();
     const rows = await listPlaceRows(database);
     city.writeFile('renamed.json', FILES['a.json']);
@@ -251,7 +251,7 @@ describe('a source that leaves the city file', () => {
     expect(await listPlaceRows(database)).toEqual(rows);
   });
 
-  it('keeps its places while a mistyped replacement fails, even when forced', async () => {
+  test('keeps its places while a mistyped replacement fails, even when forced', async () => {
     const city = await createSyncedCity();
 
     const reports = await city.syncSources(
@@ -263,7 +263,7 @@ describe('a source that leaves the city file', () => {
     expect(await listPlaceIds(database)).toEqual(THREE_IDS);
   });
 
-  it("keeps its places when they are more than half of the city's", async () => {
+  test("keeps its places when they are more than half of the city's", async () => {
     const city = await createSyncedCity();
 
     const [report] = await city.syncSources({});
@@ -272,7 +272,7 @@ describe('a source that leaves the city file', () => {
     expect(await listPlaceIds(database)).toEqual(THREE_IDS);
   });
 
-  it("loses more than half of the city's places when forced", async () => {
+  test("loses more than half of the city's places when forced", async () => {
     const city = await createSyncedCity();
     await city.syncSources({}, { isForced: true });
     expect(await listPlaceIds(database)).toEqual([]);

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { generateEventSection } from '../../services/guide/event-section';
 import { insertCity } from '../helpers/row-builders';
 import { insertEvent } from '../helpers/event-rows';
@@ -31,7 +31,7 @@ async function insertConcerts(startsAt, count) {
 beforeEach(() => insertCity(database));
 
 describe('generateEventSection', () => {
-  it("shows an event with its id, link and time in the city's timezone", async () => {
+  test("shows an event with its id, link and time in the city's timezone", async () => {
     const event = await insertEventAt('2027-02-05T23:30:00Z');
 
     expect((await generateSection()).items).toEqual([
@@ -44,7 +44,7 @@ describe('generateEventSection', () => {
     ]);
   });
 
-  it('shows the last day of an all-day event in progress', async () => {
+  test('shows the last day of an all-day event in progress', async () => {
     await insertEventAt('2027-01-09T23:00:00Z', {
       ends_at: '2027-03-14T23:00:00Z',
       is_all_day: true,
@@ -55,46 +55,46 @@ describe('generateEventSection', () => {
     expect(items[0].text).toBe('On now, until Sun 14 Mar · Quay Hall');
   });
 
-  it('omits an event that has ended', async () => {
+  test('omits an event that has ended', async () => {
     await insertEventAt('2027-02-03T09:00:00Z', { ends_at: TEST_TIME });
 
     expect(await listTitles()).toEqual([]);
   });
 
-  it('omits an event of the next local month', async () => {
+  test('omits an event of the next local month', async () => {
     await insertEventAt('2027-02-28T23:30:00Z');
 
     expect(await listTitles()).toEqual([]);
   });
 
-  it("still shows an event on the month's last evening", async () => {
+  test("still shows an event on the month's last evening", async () => {
     await insertConcerts('2027-02-04T18:00:00Z', 8);
     await insertEventAt('2027-02-28T21:00:00Z');
 
     expect(await listTitles('2027-02-28T20:00:00Z')).toEqual(['Harbour Ball']);
   });
 
-  it('shows a recurring event once', async () => {
+  test('shows a recurring event once', async () => {
     await insertEventAt('2027-02-05T18:00:00Z');
     await insertEventAt('2027-02-19T18:00:00Z');
 
     expect(await listTitles()).toEqual(['Harbour Ball']);
   });
 
-  it('shows six events of one busy day', async () => {
+  test('shows six events of one busy day', async () => {
     await insertConcerts('2027-02-04T18:00:00Z', 8);
 
     expect(await listTitles()).toHaveLength(6);
   });
 
-  it('spreads the events over the month', async () => {
+  test('spreads the events over the month', async () => {
     await insertConcerts('2027-02-04T18:00:00Z', 8);
     await insertEventAt('2027-02-26T18:00:00Z');
 
     expect(await listTitles()).toContain('Harbour Ball');
   });
 
-  it('varies the categories', async () => {
+  test('varies the categories', async () => {
     await insertConcerts('2027-02-04T18:00:00Z', 4);
     await insertConcerts('2027-02-26T18:00:00Z', 3);
     await insertEventAt('2027-02-26T19:00:00Z', { category_id: 'festival' });
@@ -102,7 +102,7 @@ describe('generateEventSection', () => {
     expect(await listTitles()).toContain('Harbour Ball');
   });
 
-  it('has no source for an event without a link', async () => {
+  test('has no source for an event without a link', async () => {
     await insertEventAt('2027-02-05T18:00:00Z', { source_url: '' });
 
     expect((await generateSection()).sources).toEqual([]);

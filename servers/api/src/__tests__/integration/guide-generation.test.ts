@@ -1,5 +1,5 @@
 import { DAY_MS } from '@cityvane/shared';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import {
   refreshCityGuide,
   refreshGuides,
@@ -60,7 +60,7 @@ beforeEach(async () => {
 });
 
 describe('the first refresh', () => {
-  it('generates seven sections', async () => {
+  test('generates seven sections', async () => {
     expect(await refreshCityGuide(createDependencies(0), 'vienna')).toEqual({
       cityKey: 'vienna',
       status: 'fresh',
@@ -77,7 +77,7 @@ describe('the first refresh', () => {
     });
   });
 
-  it('reports "failed" if a failure leaves no section to serve', async () => {
+  test('reports "failed" if a failure leaves no section to serve', async () => {
     await database.query('DELETE FROM events');
     await breakGeneration();
 
@@ -89,7 +89,7 @@ describe('the first refresh', () => {
     });
   });
 
-  it('reports an unknown city without throwing', async () => {
+  test('reports an unknown city without throwing', async () => {
     expect(
       await refreshCityGuide(createDependencies(0), 'atlantis'),
     ).toMatchObject({
@@ -98,7 +98,7 @@ describe('the first refresh', () => {
     });
   });
 
-  it('covers every city in refreshGuides', async () => {
+  test('covers every city in refreshGuides', async () => {
     await insertCity(database, { key: 'graz', name: 'Graz' });
 
     const results = await refreshGuides(createDependencies(0));
@@ -114,22 +114,22 @@ describe('a later refresh', () => {
     firstGuide = await refreshAfterDays(0);
   });
 
-  it('changes nothing within 7 days', async () => {
+  test('changes nothing within 7 days', async () => {
     expect(await refreshAfterDays(7)).toEqual(firstGuide);
   });
 
-  it('regenerates events and news after 7 days', async () => {
+  test('regenerates events and news after 7 days', async () => {
     expect(listUpdatedKeys(await refreshAfterDays(8))).toEqual([
       'events',
       'news',
     ]);
   });
 
-  it('keeps the other sections for 90 days', async () => {
+  test('keeps the other sections for 90 days', async () => {
     expect(listUpdatedKeys(await refreshAfterDays(90))).toEqual(['news']);
   });
 
-  it('regenerates the other sections after 90 days', async () => {
+  test('regenerates the other sections after 90 days', async () => {
     expect(listUpdatedKeys(await refreshAfterDays(91))).toEqual([
       'food',
       'culture',
@@ -140,19 +140,19 @@ describe('a later refresh', () => {
     ]);
   });
 
-  it('regenerates the one section whose source text changed', async () => {
+  test('regenerates the one section whose source text changed', async () => {
     await importArticleText(ARTICLE_TEXT.replace('smoked eel', 'herring'));
 
     expect(listUpdatedKeys(await refreshAfterDays(1))).toEqual(['food']);
   });
 
-  it('updates the events section when the events change', async () => {
+  test('updates the events section when the events change', async () => {
     await database.query(`UPDATE events SET title = 'Winter Ball'`);
 
     expect(listUpdatedKeys(await refreshAfterDays(1))).toEqual(['events']);
   });
 
-  it('removes the sections of a removed source', async () => {
+  test('removes the sections of a removed source', async () => {
     await database.query(`DELETE FROM sources WHERE kind = 'articles'`);
 
     const { sections } = await refreshAfterDays(1);
@@ -160,7 +160,7 @@ describe('a later refresh', () => {
     expect(sections.map(section => section.key)).toEqual(['events', 'news']);
   });
 
-  it('serves the last guide as stale after a generation failure', async () => {
+  test('serves the last guide as stale after a generation failure', async () => {
     await breakGeneration();
 
     expect(await refreshAfterDays(8)).toEqual({
@@ -169,7 +169,7 @@ describe('a later refresh', () => {
     });
   });
 
-  it('is stale while an article fails to import', async () => {
+  test('is stale while an article fails to import', async () => {
     await setArticleError('The article is empty');
 
     expect(
@@ -180,13 +180,13 @@ describe('a later refresh', () => {
     });
   });
 
-  it('keeps the date of an expired section whose source fails', async () => {
+  test('keeps the date of an expired section whose source fails', async () => {
     await setArticleError('The article is empty');
 
     expect(listUpdatedKeys(await refreshAfterDays(91))).toEqual(['news']);
   });
 
-  it('is fresh again once the source recovers', async () => {
+  test('is fresh again once the source recovers', async () => {
     await setArticleError('The article is empty');
     await refreshAfterDays(1);
     await setArticleError(null);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { listGuideDocuments } from '../../db/repositories/guide-source.repository';
 import { generateArticleSections } from '../../services/guide/article-sections';
 import { createMutationArbitrary } from '../helpers/file-mutation';
@@ -34,20 +34,20 @@ function checkMutations(text, checkText) {
 }
 
 describe('importArticle', () => {
-  it('counts the passages', async () => {
+  test('counts the passages', async () => {
     expect(await importArticleText(SHORT_ARTICLE)).toEqual({
       importedCount: 1,
       skippedRecords: [],
     });
   });
 
-  it('refuses an article with no heading that the guide uses', async () => {
+  test('refuses an article with no heading that the guide uses', async () => {
     await expect(
       importArticleText('==Geschichte==\nDie Stadt entstand 1204.'),
     ).rejects.toThrow('no text under an English wikitext heading');
   });
 
-  it('refuses an article that lost over half of its passages', async () => {
+  test('refuses an article that lost over half of its passages', async () => {
     await importArticleText(ARTICLE_TEXT);
 
     await expect(importArticleText(SHORT_ARTICLE)).rejects.toThrow(
@@ -55,7 +55,7 @@ describe('importArticle', () => {
     );
   });
 
-  it('accepts a much shorter article when forced', async () => {
+  test('accepts a much shorter article when forced', async () => {
     await importArticleText(ARTICLE_TEXT);
 
     await importArticleText(SHORT_ARTICLE, { isForced: true });
@@ -64,7 +64,7 @@ describe('importArticle', () => {
     expect(article.passages).toHaveLength(1);
   });
 
-  it('refuses a mutated article by its cause, or quotes it without markup', async () => {
+  test('refuses a mutated article by its cause, or quotes it without markup', async () => {
     await checkMutations(ARTICLE_TEXT, async text => {
       await importArticleText(text, { isForced: true }).catch(error =>
         expect(error.message).toMatch(/^The article /),
@@ -80,7 +80,7 @@ describe('importArticle', () => {
 });
 
 describe('importNews', () => {
-  it('stores the headlines newest first', async () => {
+  test('stores the headlines newest first', async () => {
     await importNewsText(NEWS_TEXT);
 
     const [feed] = await listGuideDocuments(database, 'vienna', 'news');
@@ -90,7 +90,7 @@ describe('importNews', () => {
     ]);
   });
 
-  it("credits the headlines' site, not the feed's URL, if the feed names none", async () => {
+  test("credits the headlines' site, not the feed's URL, if the feed names none", async () => {
     await importNewsText(
       NEWS_TEXT.replace('<link>https://post.example/</link>', ''),
     );
@@ -99,20 +99,20 @@ describe('importNews', () => {
     expect(feed.credit.url).toBe('https://post.example');
   });
 
-  it('treats a date in the future as missing', async () => {
+  test('treats a date in the future as missing', async () => {
     await importNewsText(NEWS_TEXT.replace('02 Feb 2027', '02 Feb 2072'));
 
     const [feed] = await listGuideDocuments(database, 'vienna', 'news');
     expect(feed.headlines.at(-1).publishedAt).toBeNull();
   });
 
-  it('refuses a feed with no usable item', async () => {
+  test('refuses a feed with no usable item', async () => {
     await expect(
       importNewsText(NEWS_TEXT.replace(/<item>.*<\/item>/s, '')),
     ).rejects.toThrow('has no item with a title and an http or https link');
   });
 
-  it('refuses a mutated feed by its cause, or stores web links only', async () => {
+  test('refuses a mutated feed by its cause, or stores web links only', async () => {
     await checkMutations(NEWS_TEXT, async text => {
       await importNewsText(text).catch(error =>
         expect(error.message).toMatch(/^The news feed /),

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { refreshCityGuide } from '../../services/guide-generation.service';
 import { findCityGuide } from '../../services/guide.service';
 import {
@@ -25,11 +25,11 @@ function insertRestaurant(columns = {}) {
 beforeEach(() => insertCity(database));
 
 describe('the guide of a city without articles', () => {
-  it('has no section without places', async () => {
+  test('has no section without places', async () => {
     expect(await generateSections()).toEqual([]);
   });
 
-  it('counts the places to eat and drink', async () => {
+  test('counts the places to eat and drink', async () => {
     await insertRestaurant({ diet: 'vegan' });
     await insertRestaurant({ diet: 'vegetarian' });
     await insertPlace(database, { category_ids: ['cafe'] });
@@ -42,7 +42,7 @@ describe('the guide of a city without articles', () => {
     ]);
   });
 
-  it('credits OpenStreetMap', async () => {
+  test('credits OpenStreetMap', async () => {
     await insertRestaurant();
 
     const [food] = await generateSections();
@@ -52,7 +52,7 @@ describe('the guide of a city without articles', () => {
     ]);
   });
 
-  it('names a street with many restaurants', async () => {
+  test('names a street with many restaurants', async () => {
     await Promise.all(
       range(5).map(() => insertRestaurant({ street: 'Graben' })),
     );
@@ -62,7 +62,7 @@ describe('the guide of a city without articles', () => {
     expect(food.body).toContain('Graben (5 restaurants)');
   });
 
-  it('names only well-rated restaurants', async () => {
+  test('names only well-rated restaurants', async () => {
     await insertRestaurant({ name: 'Good', rating: 8.5 });
     await insertRestaurant({ name: 'Poor', rating: 4 });
     await insertRestaurant({ name: 'Unrated' });
@@ -72,7 +72,7 @@ describe('the guide of a city without articles', () => {
     expect(food.items.map(item => item.title)).toEqual([null, 'Good']);
   });
 
-  it('describes a sight by its street and distance', async () => {
+  test('describes a sight by its street and distance', async () => {
     await insertPlace(database, {
       name: 'Salt Tower',
       category_ids: ['attraction'],
@@ -88,7 +88,7 @@ describe('the guide of a city without articles', () => {
     ]);
   });
 
-  it('pairs a park with its nearest café', async () => {
+  test('pairs a park with its nearest café', async () => {
     await insertPlace(database, { name: 'Café Uno' });
     await insertPlace(database, {
       name: 'Stadtpark',

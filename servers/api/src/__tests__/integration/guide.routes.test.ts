@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { refreshCityGuide } from '../../services/guide-generation.service';
 import { ARTICLE_TEXT, insertGuideSource } from '../helpers/guide-fixtures';
 import {
@@ -31,7 +31,7 @@ beforeEach(async () => {
 });
 
 describe('GET /guide', () => {
-  it('returns each section with its text, date and licensed source', async () => {
+  test('returns each section with its text, date and licensed source', async () => {
     const importArticleText = await insertGuideSource(database, 'articles');
     await importArticleText(ARTICLE_TEXT);
     await refreshCityGuide({ database, clock }, 'vienna');
@@ -52,7 +52,7 @@ describe('GET /guide', () => {
     });
   });
 
-  it('hides an event that ended after the last refresh', async () => {
+  test('hides an event that ended after the last refresh', async () => {
     await insertEvent(database, {
       starts_at: '2027-02-03T18:00:00Z',
       ends_at: '2027-02-03T20:00:00Z',
@@ -63,7 +63,7 @@ describe('GET /guide', () => {
     expect((await requestGuide()).json().data.sections).toEqual([]);
   });
 
-  it('returns an empty, failed guide before the first refresh', async () => {
+  test('returns an empty, failed guide before the first refresh', async () => {
     expect((await requestGuide()).json().data).toEqual({
       cityKey: 'vienna',
       cityName: 'Vienna',
@@ -74,17 +74,17 @@ describe('GET /guide', () => {
     });
   });
 
-  it('answers 404 for an unknown city', async () => {
+  test('answers 404 for an unknown city', async () => {
     expect((await requestGuide({ cityKey: 'atlantis' })).statusCode).toBe(404);
   });
 
-  it('answers 403 to a free user', async () => {
+  test('answers 403 to a free user', async () => {
     const { headers } = await insertUser(database);
 
     expect((await requestGuide({ headers })).statusCode).toBe(403);
   });
 
-  it('answers 403 to an anonymous request', async () => {
+  test('answers 403 to an anonymous request', async () => {
     expect((await requestGuide({ headers: {} })).statusCode).toBe(403);
   });
 });

@@ -1,5 +1,5 @@
 import { createTemporaryDatabase } from '@cityvane/dev/database/database-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   createCityDirectory,
   createFeature,
@@ -38,14 +38,14 @@ async function runOnEmptyDatabase(commandArguments) {
 }
 
 describe('on an empty database', () => {
-  it('migrate applies the migrations', async () => {
+  test('migrate applies the migrations', async () => {
     expect(await runOnEmptyDatabase(['migrate'])).toMatchObject({
       exitCode: 0,
       output: expect.stringContaining('Applied 001_create_cities'),
     });
   });
 
-  it('another command asks for migrate', async () => {
+  test('another command asks for migrate', async () => {
     expect(await runOnEmptyDatabase(['show-status'])).toMatchObject({
       exitCode: 1,
       output: expect.stringContaining('npm run operator -- migrate'),
@@ -54,7 +54,7 @@ describe('on an empty database', () => {
 });
 
 describe('sync-city', () => {
-  it("prints the counts of a city file relative to the caller's directory", async () => {
+  test("prints the counts of a city file relative to the caller's directory", async () => {
     const city = createCityDirectory(database, FILES);
     city.writeCityFile({ places: toEntries('a.json') });
     expect(
@@ -69,7 +69,7 @@ describe('sync-city', () => {
     });
   });
 
-  it('exits with 1 and names a source that failed', async () => {
+  test('exits with 1 and names a source that failed', async () => {
     const cityFilePath = createCityDirectory(database).writeCityFile({
       places: toEntries('missing.json'),
     });
@@ -81,7 +81,7 @@ describe('sync-city', () => {
     });
   });
 
-  it('writes nothing with --dry-run', async () => {
+  test('writes nothing with --dry-run', async () => {
     const cityFilePath = createCityDirectory(database, FILES).writeCityFile({
       places: toEntries('a.json'),
     });
@@ -96,7 +96,7 @@ describe('sync-city', () => {
 });
 
 describe('show-status', () => {
-  it('prints counts, share with hours, last success and last error', async () => {
+  test('prints counts, share with hours, last success and last error', async () => {
     await createCityDirectory(database, FILES).syncSources({
       places: toEntries('a.json', 'missing.json'),
     });
@@ -113,13 +113,13 @@ describe('show-status', () => {
 });
 
 describe('remove-city', () => {
-  it("removes the city's places", async () => {
+  test("removes the city's places", async () => {
     await createCityDirectory(database).syncPlaces(['node/1']);
     await runOperator(['remove-city', 'vienna']);
     expect(await listPlaceIds(database)).toEqual([]);
   });
 
-  it('names an unknown key', async () => {
+  test('names an unknown key', async () => {
     expect(await runOperator(['remove-city', 'veinna'])).toMatchObject({
       exitCode: 1,
       output: expect.stringContaining('No city has the key "veinna"'),
@@ -128,7 +128,7 @@ describe('remove-city', () => {
 });
 
 describe('grant-premium', () => {
-  it('unlocks Premium for the account', async () => {
+  test('unlocks Premium for the account', async () => {
     const user = await insertUser(database);
     await runOperator(['grant-premium', user.email, '--days', '30']);
     const response = await sendGetRequest(
@@ -142,7 +142,7 @@ describe('grant-premium', () => {
 });
 
 describe('refresh-guides', () => {
-  it("prints each city's result", async () => {
+  test("prints each city's result", async () => {
     await createCityDirectory(database).syncSources({});
     expect(await runOperator(['refresh-guides'])).toMatchObject({
       exitCode: 0,
@@ -152,7 +152,7 @@ describe('refresh-guides', () => {
 });
 
 describe('send-weekly-push', () => {
-  it('prints its counts', async () => {
+  test('prints its counts', async () => {
     expect(await runOperator(['send-weekly-push'])).toMatchObject({
       exitCode: 0,
       output: '0 sent, 0 skipped, 0 failed.\n',

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import expected from '../fixtures/places/places.expected.json';
 import { createCityDirectory, toEntries } from '../helpers/city-directory';
 import { sendGetRequest } from '../helpers/place-helpers';
@@ -11,7 +11,7 @@ const SOURCE_PATH = fileURLToPath(
   new URL('../fixtures/places/places.overpass.json', import.meta.url),
 );
 
-it.each([
+test.each([
   [{}, expected.namesByDistance],
   [{ openNow: true }, expected.namesOpenNow],
   [{ category: 'bakery' }, expected.namesInBakery],

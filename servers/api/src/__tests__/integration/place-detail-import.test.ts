@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   createCityDirectory,
   createFeature,
@@ -67,7 +67,7 @@ async function getFirstPhoto() {
 }
 
 describe('ratings and prices', () => {
-  it.each([
+  test.each([
     ['a clean file', 'placeId,rating,price\nnode/1,8.5,2\n'],
     [
       'a spreadsheet export',
@@ -82,7 +82,7 @@ describe('ratings and prices', () => {
     expect(await getPlace()).toMatchObject({ rating: 8.5, price: 2 });
   });
 
-  it.each([
+  test.each([
     ['node/1,11,', 'rating is not a number from 0 to 10'],
     ['node/1,,5', 'price is not 1, 2, 3 or 4'],
     ['node/9,8,', 'unknown placeId'],
@@ -98,7 +98,7 @@ describe('ratings and prices', () => {
     });
   });
 
-  it('are stored or deliberately rejected for any mutated file', async () => {
+  test('are stored or deliberately rejected for any mutated file', async () => {
     const city = createCity();
     const file = Buffer.from(
       'placeId,rating,price,photo,photoCredit\nnode/1,8.5,2,red.png,"Ann, CC0"\n',
@@ -117,7 +117,7 @@ describe('ratings and prices', () => {
 });
 
 describe('photos', () => {
-  it('keep the order and the credits of their rows', async () => {
+  test('keep the order and the credits of their rows', async () => {
     await createCity().syncDetails(
       'placeId,photo,photoCredit,photoSourceUrl\nnode/1,red.png,Ann,https://photos.test/1\nnode/1,blue.png,Bo,javascript:x\n',
     );
@@ -127,7 +127,7 @@ describe('photos', () => {
     ]);
   });
 
-  it('are served as resized JPEG', async () => {
+  test('are served as resized JPEG', async () => {
     await createCity({
       'red.png': await createImage('red', 2560, 1280),
     }).syncDetails('placeId,photo\nnode/1,red.png\n');
@@ -139,7 +139,7 @@ describe('photos', () => {
     });
   });
 
-  it('may be cached forever and shown on any origin', async () => {
+  test('may be cached forever and shown on any origin', async () => {
     await createCity().syncDetails('placeId,photo\nnode/1,red.png\n');
     expect((await getFirstPhoto()).headers).toMatchObject({
       'cache-control': 'public, max-age=31536000, immutable',
@@ -147,13 +147,13 @@ describe('photos', () => {
     });
   });
 
-  it('give 404 for an unknown id', async () => {
+  test('give 404 for an unknown id', async () => {
     expect((await sendGetRequest(database, '/photos/unknown')).statusCode).toBe(
       404,
     );
   });
 
-  it.each([
+  test.each([
     ['text.png', 'unsupported image format'],
     ['drawing.svg', 'svg is not a photo format'],
     ['missing.png', 'the file does not exist'],
@@ -172,7 +172,7 @@ describe('photos', () => {
     expect(await getPlace()).toMatchObject({ rating: 7, photos: [] });
   });
 
-  it('are replaced when only the photo file changes', async () => {
+  test('are replaced when only the photo file changes', async () => {
     const city = createCity();
     await city.syncDetails('placeId,photo\nnode/1,red.png\n');
     city.writeFile('red.png', await createImage('red', 300, 300));
@@ -184,7 +184,7 @@ describe('photos', () => {
     ).toMatchObject({ width: 300 });
   });
 
-  it('are deleted once no place uses them', async () => {
+  test('are deleted once no place uses them', async () => {
     const city = createCity();
     await city.syncDetails('placeId,photo\nnode/1,red.png\n');
     await city.syncDetails('placeId,photo\nnode/1,blue.png\n');
@@ -192,7 +192,7 @@ describe('photos', () => {
     expect(rows.map(row => row.id)).toEqual(await getPhotoIds());
   });
 
-  it.each([
+  test.each([
     [
       'keep their stored copy when a later download fails',
       [200, 503],
@@ -212,7 +212,7 @@ describe('photos', () => {
     expect(await getPhotoIds()).toHaveLength(1);
   });
 
-  it('are no longer requested from a host that has timed out', async () => {
+  test('are no longer requested from a host that has timed out', async () => {
     const requestedPaths = [];
     const origin = await startSourceServer(request => {
       requestedPaths.push(request.url);
@@ -234,7 +234,7 @@ describe('photos', () => {
     expect(requestedPaths).not.toContain('/5.png');
   });
 
-  it('are never read from local files for a downloaded CSV', async () => {
+  test('are never read from local files for a downloaded CSV', async () => {
     const city = createCity();
     const photoPath = `${city.directory}/red.png`;
     const origin = await startSourceServer((request, response) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { removeCity } from '../../services/city-removal.service';
 import {
   createCityDirectory,
@@ -43,7 +43,7 @@ function syncNorthernCity(centerDistanceM, ...features) {
 }
 
 describe('duplicates', () => {
-  it.each([
+  test.each([
     [
       'the same id',
       createFeature('node/1', { name: 'Renamed', distanceM: 500 }),
@@ -62,7 +62,7 @@ describe('duplicates', () => {
     expect(await listPlaceIds(database)).toEqual(['node/1']);
   });
 
-  it.each([
+  test.each([
     ['beyond 50 m', { distanceM: 51 }],
     ['without a shared category', { amenity: 'library' }],
   ])('keeps two places of one name %s', async (_, tags) => {
@@ -70,7 +70,7 @@ describe('duplicates', () => {
     expect(await listPlaceIds(database)).toEqual(['node/1', 'way/2']);
   });
 
-  it('keeps two branches that share only their English name', async () => {
+  test('keeps two branches that share only their English name', async () => {
     await syncTwoSources(
       createFeature('node/1', { name: '鮨 本館', 'name:en': 'Sushi' }),
       createFeature('node/2', { name: '鮨 別館', 'name:en': 'Sushi' }),
@@ -78,7 +78,7 @@ describe('duplicates', () => {
     expect(await listPlaceIds(database)).toEqual(['node/1', 'node/2']);
   });
 
-  it('keeps different places that have the same row number as their id', async () => {
+  test('keeps different places that have the same row number as their id', async () => {
     await syncTwoSources(createUno(1), createFeature(1, { name: 'Due' }));
     expect(await listPlaceRows(database)).toMatchObject([
       { id: '1', name: 'Café Uno' },
@@ -86,7 +86,7 @@ describe('duplicates', () => {
     ]);
   });
 
-  it('combines the attributes of the records', async () => {
+  test('combines the attributes of the records', async () => {
     await syncTwoSources(
       createUno('node/1', {
         amenity: undefined,
@@ -109,7 +109,7 @@ describe('duplicates', () => {
     ]);
   });
 
-  it('counts a duplicate within a source as skipped', async () => {
+  test('counts a duplicate within a source as skipped', async () => {
     const report = await createCityDirectory(database).syncPlaces([
       createUno('node/1'),
       createUno('way/2'),
@@ -122,7 +122,7 @@ describe('duplicates', () => {
 });
 
 describe('the listed id', () => {
-  it.each([
+  test.each([
     ['a duplicate appears', [createUno('node/1'), createUno('way/2')]],
     [
       'the venue is redrawn under a new id',
@@ -144,7 +144,7 @@ describe('the listed id', () => {
     ]);
   });
 
-  it('stays with its own record when a merged place splits', async () => {
+  test('stays with its own record when a merged place splits', async () => {
     const city = createCityDirectory(database);
     await city.syncPlaces([createUno('way/2')]);
     await city.syncPlaces([createUno('node/1'), createUno('way/2')]);
@@ -160,7 +160,7 @@ describe('the listed id', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['saved_places', { name: 'Due', saved_at: TEST_TIME }],
     ['place_ratings', { rating: 8 }],
   ])(
@@ -187,7 +187,7 @@ describe('the listed id', () => {
     },
   );
 
-  it("regains its users' mean rating when the place returns to the data", async () => {
+  test("regains its users' mean rating when the place returns to the data", async () => {
     for (const rating of [7, 8, 9]) {
       const user = await insertUser(database);
       await insertRow(database, 'place_ratings', {
@@ -202,7 +202,7 @@ describe('the listed id', () => {
 });
 
 describe('two cities', () => {
-  it('list a shared venue once, in the nearer city', async () => {
+  test('list a shared venue once, in the nearer city', async () => {
     await syncNorthernCity(10_000, createUno('way/2'));
     await createCityDirectory(database).syncPlaces([createUno('node/1')]);
     expect(await listPlaceRows(database)).toMatchObject([
@@ -210,7 +210,7 @@ describe('two cities', () => {
     ]);
   });
 
-  it('leave a shared venue to the other when one is removed', async () => {
+  test('leave a shared venue to the other when one is removed', async () => {
     await createCityDirectory(database).syncPlaces([
       createUno('node/1'),
       'node/3',
@@ -224,7 +224,7 @@ describe('two cities', () => {
     ]);
   });
 
-  it('keep their own places when they are far apart and use the same id', async () => {
+  test('keep their own places when they are far apart and use the same id', async () => {
     await createCityDirectory(database).syncPlaces(['p1']);
     await syncNorthernCity(
       500_000,
@@ -238,7 +238,7 @@ describe('two cities', () => {
 });
 
 describe('a places import', () => {
-  it('falls back to a nearby neighbourhood, then the city, for the address', async () => {
+  test('falls back to a nearby neighbourhood, then the city, for the address', async () => {
     await createCityDirectory(database).syncPlaces([
       createFeature('node/1', { distanceM: 300 }),
       createFeature('node/2', { distanceM: 5000 }),
@@ -254,7 +254,7 @@ describe('a places import', () => {
     ]);
   });
 
-  it('rewrites only the places that changed', async () => {
+  test('rewrites only the places that changed', async () => {
     const city = createCityDirectory(database);
     const unchangedFeature = createFeature('node/1', {
       opening_hours: 'Mo-Fr 08:00-18:00',
@@ -270,7 +270,7 @@ describe('a places import', () => {
     ]);
   });
 
-  it('skips and counts a malformed record', async () => {
+  test('skips and counts a malformed record', async () => {
     const report = await createCityDirectory(database).syncPlaces([
       'node/1',
       { ...createFeature('node/2'), geometry: 5 },
@@ -283,7 +283,7 @@ describe('a places import', () => {
     });
   });
 
-  it.each([
+  test.each([
     [
       'Overpass JSON',
       readFileSync(

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { withSourceFile } from '../../services/sync/source-file';
 import { createCityDirectory } from '../helpers/city-directory';
 import { startSourceServer } from '../helpers/source-server';
@@ -24,7 +24,7 @@ function writeForever(response, chunk) {
 }
 
 describe('a download', () => {
-  it('sends the credentials of its URL as basic authentication', async () => {
+  test('sends the credentials of its URL as basic authentication', async () => {
     const origin = await startSourceServer((request, response) =>
       response.end(request.headers.authorization),
     );
@@ -33,7 +33,7 @@ describe('a download', () => {
     );
   });
 
-  it('leaves no temporary file', async () => {
+  test('leaves no temporary file', async () => {
     const location = await startSourceServer((_, response) =>
       response.end('content'),
     );
@@ -44,7 +44,7 @@ describe('a download', () => {
     expect(existsSync(filePath)).toBe(false);
   });
 
-  it.each([
+  test.each([
     [
       'never answers',
       () => {},
@@ -109,7 +109,7 @@ describe('a download', () => {
 });
 
 describe('a local source', () => {
-  it.each([
+  test.each([
     ['missing.json', 'the file does not exist'],
     ['empty.json', 'the file is empty'],
     ['large.json', 'size limit of 1 MB'],

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import {
   findSource,
   listSourceIds,
@@ -42,7 +42,7 @@ async function syncFromServer(handleRequest) {
 }
 
 describe('refreshSource', () => {
-  it('imports changed content', async () => {
+  test('imports changed content', async () => {
     const sourceId = await syncFromServer((_, response) =>
       response.end(toGeoJson('node/1', 'node/2')),
     );
@@ -50,7 +50,7 @@ describe('refreshSource', () => {
     expect(await listPlaceIds(database)).toEqual(['node/1', 'node/2']);
   });
 
-  it('decodes with the charset of the response', async () => {
+  test('decodes with the charset of the response', async () => {
     const content = Buffer.from(
       toGeoJson(createFeature('node/1', { name: 'Süß' })),
       'latin1',
@@ -64,7 +64,7 @@ describe('refreshSource', () => {
     expect(await listPlaceRows(database)).toMatchObject([{ name: 'Süß' }]);
   });
 
-  it('sends a conditional request and accepts 304', async () => {
+  test('sends a conditional request and accepts 304', async () => {
     const handleRequest = vi.fn((_, response) => response.writeHead(304).end());
     const sourceId = await syncFromServer((...parameters) =>
       handleRequest(...parameters),
@@ -78,7 +78,7 @@ describe('refreshSource', () => {
     });
   });
 
-  it("throws a failure without the URL's secrets", async () => {
+  test("throws a failure without the URL's secrets", async () => {
     const sourceId = await syncFromServer((_, response) =>
       response.writeHead(500).end(),
     );
@@ -87,7 +87,7 @@ describe('refreshSource', () => {
     );
   });
 
-  it('records a failure until the next success', async () => {
+  test('records a failure until the next success', async () => {
     const statusCodes = [500, 304];
     const sourceId = await syncFromServer((_, response) =>
       response.writeHead(statusCodes.shift()).end(),
@@ -102,7 +102,7 @@ describe('refreshSource', () => {
     expect((await findSource(database, sourceId)).lastError).toBeNull();
   });
 
-  it('keeps the rows of a source that hangs', async () => {
+  test('keeps the rows of a source that hangs', async () => {
     const sourceId = await syncFromServer(() => vi.advanceTimersToNextTimer());
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
 
@@ -113,7 +113,7 @@ describe('refreshSource', () => {
     expect(await listPlaceIds(database)).toEqual(['node/1']);
   });
 
-  it('keeps the rows of a source that exceeds its size limit', async () => {
+  test('keeps the rows of a source that exceeds its size limit', async () => {
     const sourceId = await syncFromServer((_, response) =>
       response.writeHead(200, { 'content-length': 1e9 }).write('{'),
     );
@@ -125,7 +125,7 @@ describe('refreshSource', () => {
     expect(await listPlaceIds(database)).toEqual(['node/1']);
   });
 
-  it('ignores a source that was removed after its job was queued', async () => {
+  test('ignores a source that was removed after its job was queued', async () => {
     await expect(refreshSource(dependencies, 999)).resolves.toBeUndefined();
   });
 });

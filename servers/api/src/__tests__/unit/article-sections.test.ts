@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseArticle } from '../../parsers/articles/article.parser';
 import { generateArticleSections } from '../../services/guide/article-sections';
 import { ARTICLE_TEXT } from '../helpers/guide-fixtures';
@@ -27,7 +27,7 @@ function listTitles(section) {
 }
 
 describe('topics', () => {
-  it.each([
+  test.each([
     ['food', [null, 'Salt bun', 'Going out']],
     ['culture', [null, 'History']],
     ['things_to_do', ['Salt Museum', "St. Bride's Tower", 'Activities']],
@@ -37,7 +37,7 @@ describe('topics', () => {
     expect(listTitles(generateSections(ARTICLE_TEXT)[key])).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     ['==Culture==\n===Cuisine===', 'food'],
     ['==Main sights==', 'things_to_do'],
     ['==See==\n===Parks===', 'things_to_do'],
@@ -49,7 +49,7 @@ describe('topics', () => {
     expect(listTexts(sections[key])).toEqual([OPENING]);
   });
 
-  it('ignores practical subsections', () => {
+  test('ignores practical subsections', () => {
     const { culture } = generateSections(
       `==Understand==\n===Climate===\n${OPENING}`,
     );
@@ -59,7 +59,7 @@ describe('topics', () => {
 });
 
 describe('excerpts', () => {
-  it.each([
+  test.each([
     'The market is {{furlongs|3}} from the quay.',
     'The best stalls are listed below.',
     'See the Old Town article for more stalls.',
@@ -76,7 +76,7 @@ describe('excerpts', () => {
     expect(listTexts(food)).toEqual([OPENING]);
   });
 
-  it.each([
+  test.each([
     'It has served smoked eel to sailors since the harbour opened.',
     'This made the town famous for its smoked eel and dark ale.',
     'However, the best smoked eel is sold outside the town walls.',
@@ -87,7 +87,7 @@ describe('excerpts', () => {
     expect(generateSections(`==Eat==\n${sentence}`).food.items).toEqual([]);
   });
 
-  it.each([
+  test.each([
     'It is easy to find smoked eel anywhere along the quay.',
     'Eel is smoked in the former customs house on the quay.',
     'The salt bun, also known as a sailor, is sold on the quay.',
@@ -97,7 +97,7 @@ describe('excerpts', () => {
     expect(listTexts(food)).toEqual([sentence]);
   });
 
-  it('cuts a long paragraph at the end of a sentence', () => {
+  test('cuts a long paragraph at the end of a sentence', () => {
     const sentences = ['eel', 'cod', 'crab', 'sole'].map(
       fish => `The ${fish} is ${'very '.repeat(22)}fresh.`,
     );
@@ -107,7 +107,7 @@ describe('excerpts', () => {
     expect(listTexts(food)).toEqual([sentences.slice(0, 3).join(' ')]);
   });
 
-  it('omits a sight that has closed', () => {
+  test('omits a sight that has closed', () => {
     const sections = generateSections(
       '==See==\nThe Eel Aquarium has forty tanks on the quay. It closed in 2019.',
     );
@@ -115,7 +115,7 @@ describe('excerpts', () => {
     expect(sections.things_to_do.items).toEqual([]);
   });
 
-  it('prefers a notable sight to the plain ones above it', () => {
+  test('prefers a notable sight to the plain ones above it', () => {
     const plainEntries = [1, 2, 3, 4].map(
       number => `* '''Shed ${number}''': Nets are dried in shed ${number} now.`,
     );
@@ -127,7 +127,7 @@ describe('excerpts', () => {
     expect(listTitles(sections.things_to_do)).toContain('Keep');
   });
 
-  it('quotes a sentence in one section only', () => {
+  test('quotes a sentence in one section only', () => {
     const sections = generateSections(
       `==Eat==\n${OPENING}\n==See==\n${OPENING}`,
     );
@@ -135,7 +135,7 @@ describe('excerpts', () => {
     expect(Object.values(sections).flatMap(listTexts)).toEqual([OPENING]);
   });
 
-  it('credits only the articles that a section quotes', () => {
+  test('credits only the articles that a section quotes', () => {
     const { food } = generateSections(
       '==History==\nSalt traders founded Alderport on a sandbank in 1204.',
       `==Eat==\n${OPENING}`,
@@ -144,7 +144,7 @@ describe('excerpts', () => {
     expect(food.sources).toMatchObject([{ title: 'Article 1' }]);
   });
 
-  it.each(['on 12 May', 'until 2028', 'this weekend'])(
+  test.each(['on 12 May', 'until 2028', 'this weekend'])(
     'omits the date "%s" from weekend ideas',
     date => {
       const { weekend } = generateSections(
@@ -157,7 +157,7 @@ describe('excerpts', () => {
 });
 
 describe('curiosities', () => {
-  it.each([
+  test.each([
     'The folding anchor was invented in a workshop on Quay Street.',
     'Eel Lane is said to be the smallest street in the world.',
     'Alderport is named after the trees that lined its first pier.',
@@ -167,7 +167,7 @@ describe('curiosities', () => {
     expect(listTexts(curiosities)).toEqual([fact]);
   });
 
-  it.each([
+  test.each([
     'The harbour of Alderport is the ninth-largest eel port in the world.',
     'The east wing is the oldest part, and was built by salt traders.',
     '{{infobox|Tram fares|Buy a day card from the driver when you board.}}',

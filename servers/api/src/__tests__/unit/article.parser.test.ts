@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseArticle } from '../../parsers/articles/article.parser';
 
 function parseFirstPassage(wikitext) {
@@ -6,7 +6,7 @@ function parseFirstPassage(wikitext) {
 }
 
 describe('parseArticle', () => {
-  it.each([
+  test.each([
     [
       'links and emphasis',
       "The '''[[Senn (river)|Senn]]''' is ''wide''.",
@@ -62,7 +62,7 @@ describe('parseArticle', () => {
     expect(parseFirstPassage(wikitext).sentences).toEqual([expected]);
   });
 
-  it.each([
+  test.each([
     ['{{convert|630|km2|sqmi}}', '630 km²'],
     ['{{convert|3|to|5|km|mi}}', '3 to 5 km'],
     ['{{convert|40|acre|adj=on}}', '40-acre'],
@@ -74,7 +74,7 @@ describe('parseArticle', () => {
     ]);
   });
 
-  it('does not end a sentence at an abbreviation', () => {
+  test('does not end a sentence at an abbreviation', () => {
     const passage = parseFirstPassage(
       'St. Bride is approx. five minutes from Mt. Senn. Walk there.',
     );
@@ -85,13 +85,13 @@ describe('parseArticle', () => {
     ]);
   });
 
-  it('records the enclosing headings', () => {
+  test('records the enclosing headings', () => {
     const passage = parseFirstPassage('===Parks===\nThe park is large.');
 
     expect(passage.headings).toEqual(['See', 'Parks']);
   });
 
-  it.each([
+  test.each([
     '* {{see|name=Salt Museum|content=Five floors explain the trade.}}',
     '* {{listing|type=see|name=[[Salt Museum]]\n|content=Five floors\nexplain the trade.}}',
     '* {{marker|name=Salt Museum}} - five floors explain the trade.',
@@ -106,7 +106,7 @@ describe('parseArticle', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['https://salt.example/', 'https://salt.example/'],
     ['ftp://salt.example/', null],
   ])('reads the listing URL %s as %s', (url, expected) => {
@@ -117,7 +117,7 @@ describe('parseArticle', () => {
     expect(passage.url).toBe(expected);
   });
 
-  it('reads a Wikivoyage infobox as a sidebar', () => {
+  test('reads a Wikivoyage infobox as a sidebar', () => {
     expect(
       parseFirstPassage('{{Infobox|The goose|A [[goose]] won an election.}}'),
     ).toMatchObject({
@@ -127,7 +127,7 @@ describe('parseArticle', () => {
     });
   });
 
-  it.each([
+  test.each([
     [' \n', 'is empty'],
     ['#REDIRECT [[Alderport (town)]]', 'redirect to "Alderport (town)"'],
     ['<!DOCTYPE html><html><body>503</body></html>', 'not wikitext'],
@@ -142,7 +142,7 @@ describe('parseArticle', () => {
     expect(() => parseArticle(wikitext)).toThrow(expected);
   });
 
-  it.each([
+  test.each([
     ['exceeds 1000000 characters', 'Salt.\n'.repeat(200_000)],
     ['has a line of over 30000 characters', 'Salt. '.repeat(6000)],
     ['nests over 50 templates', '{{a|'.repeat(51) + '}}'.repeat(51)],

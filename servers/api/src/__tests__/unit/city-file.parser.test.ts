@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseCityFile } from '../../parsers/city-file/city-file.parser';
 import { createMutationArbitrary } from '../helpers/file-mutation';
 
@@ -24,7 +24,7 @@ function parseOslo(values) {
 }
 
 describe('parseCityFile', () => {
-  it('reads a file without any list', () => {
+  test('reads a file without any list', () => {
     expect(parseOslo()).toEqual({
       city: {
         key: 'oslo',
@@ -41,7 +41,7 @@ describe('parseCityFile', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['countryCode', 'no', 'NO'],
     ['countryCode', 'UK', 'GB'],
     ['region', '03', '03'],
@@ -55,7 +55,7 @@ describe('parseCityFile', () => {
     expect(parseOslo({ [key]: value }).city[key]).toBe(expected);
   });
 
-  it('keeps NO a country code under a YAML 1.1 directive', () => {
+  test('keeps NO a country code under a YAML 1.1 directive', () => {
     const { city } = parseCityFile(
       `%YAML 1.1\n---\n${createYaml()}`,
       '/city.yml',
@@ -63,24 +63,24 @@ describe('parseCityFile', () => {
     expect(city.countryCode).toBe('NO');
   });
 
-  it.each([
+  test.each([
     ['no-break spaces', createYaml().replaceAll(' ', '\u00a0')],
     ['carriage returns', createYaml().replaceAll('\n', '\r')],
   ])('reads a file with %s', (_, text) => {
     expect(parseCityFile(text, '/city.yml')).toEqual(parseOslo());
   });
 
-  it('reads a single alias without brackets', () => {
+  test('reads a single alias without brackets', () => {
     expect(parseOslo({ aliases: 'Christiania' }).aliases).toEqual([
       'Christiania',
     ]);
   });
 
-  it('ignores a list whose items are commented out', () => {
+  test('ignores a list whose items are commented out', () => {
     expect(parseOslo({ places: '\n  # - source: a.json' }).sources).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['data/a.ics', '/cities/oslo/data/a.ics'],
     ['data\\a.ics', '/cities/oslo/data/a.ics'],
     ['https://feeds.test/a b.ics', 'https://feeds.test/a%20b.ics'],
@@ -91,7 +91,7 @@ describe('parseCityFile', () => {
     ).toEqual([{ kind: 'events', location, entry: { source, name: 'A' } }]);
   });
 
-  it.each([
+  test.each([
     [{ radius: '5' }, 'the file has the unknown key "radius"'],
     [
       { places: '[{ source: a, encodng: b }]' },
@@ -141,13 +141,13 @@ describe('parseCityFile', () => {
     expect(() => parseOslo(values)).toThrow(message);
   });
 
-  it('reports every violation at once', () => {
+  test('reports every violation at once', () => {
     expect(() => parseOslo({ timezone: 'Oslo', radiusKm: '0' })).toThrow(
       /^timezone .*\nradiusKm /,
     );
   });
 
-  it('reads or deliberately rejects any mutated file', () => {
+  test('reads or deliberately rejects any mutated file', () => {
     const file = createYaml({
       events:
         '\n  - { source: "https://feeds.test/a", name: A, venue: { name: B, lat: 1, lng: 2 } }',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { attempt } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseCsvTable } from '../../parsers/csv/csv-table.parser';
 import { parseDecimal } from '../../parsers/csv/decimal.parser';
 import { createMutationArbitrary } from '../helpers/file-mutation';
@@ -12,7 +12,7 @@ function parseValues(text) {
 }
 
 describe('parseCsvTable', () => {
-  it.each([
+  test.each([
     ['commas', 'placeId,rating\nnode/1,8\n'],
     ['semicolons', 'placeId;rating\nnode/1;8\n'],
     ['tabs', 'placeId\trating\nnode/1\t8\n'],
@@ -28,19 +28,19 @@ describe('parseCsvTable', () => {
     expect(parseValues(text)).toEqual([{ placeId: 'node/1', rating: '8' }]);
   });
 
-  it('keeps an empty cell between two tabs', () => {
+  test('keeps an empty cell between two tabs', () => {
     expect(parseValues('placeId\tnote\trating\nnode/1\t\t8\n')).toEqual([
       { placeId: 'node/1', rating: '8' },
     ]);
   });
 
-  it('gives an absent optional column an empty value', () => {
+  test('gives an absent optional column an empty value', () => {
     expect(parseValues('placeId\nnode/1')).toEqual([
       { placeId: 'node/1', rating: '' },
     ]);
   });
 
-  it('numbers each row by its first line in the file', () => {
+  test('numbers each row by its first line in the file', () => {
     const { rows } = parseCsvTable(
       'Title\nplaceId,note\r\na,"x\r\ny"\r\n\r\nb,\r\n',
       COLUMNS,
@@ -48,7 +48,7 @@ describe('parseCsvTable', () => {
     expect(rows.map(row => row.lineNumber)).toEqual([3, 6]);
   });
 
-  it('skips a row that has more cells than the header', () => {
+  test('skips a row that has more cells than the header', () => {
     expect(parseCsvTable('placeId,rating\nnode/1,8,5\n', COLUMNS)).toEqual({
       rows: [],
       skippedRecords: [
@@ -57,7 +57,7 @@ describe('parseCsvTable', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['a missing column', 'id,rating\nnode/1,8', 'lacks the column placeId'],
     [
       'a repeated column',
@@ -70,7 +70,7 @@ describe('parseCsvTable', () => {
     expect(() => parseValues(text)).toThrow(message);
   });
 
-  it('reads or deliberately rejects any mutated file', () => {
+  test('reads or deliberately rejects any mutated file', () => {
     const file = Buffer.from('Title\nplaceId;rating\n"node/1";8,5\nnode/2;\n');
     fc.assert(
       fc.property(createMutationArbitrary(file), mutatedFile => {
@@ -83,7 +83,7 @@ describe('parseCsvTable', () => {
 });
 
 describe('parseDecimal', () => {
-  it.each([
+  test.each([
     ['8.5', 8.5],
     ['8,5', 8.5],
     [' −79,38 ', -79.38],
@@ -94,7 +94,7 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toBe(expected);
   });
 
-  it.each(['', 'n/a', '0x10', '1,2,3', '8/10', 'Infinity', '1e999'])(
+  test.each(['', 'n/a', '0x10', '1,2,3', '8/10', 'Infinity', '1e999'])(
     'returns null for %j',
     text => {
       expect(parseDecimal(text)).toBeNull();

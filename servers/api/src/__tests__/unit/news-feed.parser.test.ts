@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseNewsFeed } from '../../parsers/news/news-feed.parser';
 
 const LOCATION = '/cities/news.rss';
@@ -17,7 +17,7 @@ function parseRssItem({
 }
 
 describe('parseNewsFeed', () => {
-  it("reads an Atom entry's alternate link", () => {
+  test("reads an Atom entry's alternate link", () => {
     const { headlines } = parseNewsFeed(
       `<feed xmlns="http://www.w3.org/2005/Atom"><title>Post</title><entry>
          <title>Ferry returns</title><updated>2027-02-01T10:00:00+01:00</updated>
@@ -36,7 +36,7 @@ describe('parseNewsFeed', () => {
     ]);
   });
 
-  it('reads RSS 1.0', () => {
+  test('reads RSS 1.0', () => {
     const { headlines } = parseNewsFeed(
       `<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#" xmlns="http://purl.org/rss/1.0/">
          <channel><title>Post</title></channel>
@@ -48,7 +48,7 @@ describe('parseNewsFeed', () => {
     expect(headlines).toMatchObject([{ title: 'Ferry returns' }]);
   });
 
-  it.each([
+  test.each([
     ['<![CDATA[A <b>new</b>\n ferry]]>', 'A new ferry'],
     ['Fish &amp;amp; chips', 'Fish & chips'],
     ['The mayor&#8217;s plan', 'The mayor’s plan'],
@@ -57,7 +57,7 @@ describe('parseNewsFeed', () => {
     expect(parseRssItem({ title }).headlines[0].title).toBe(expected);
   });
 
-  it.each(['<link>/ferry</link>', '<guid>https://post.example/ferry</guid>'])(
+  test.each(['<link>/ferry</link>', '<guid>https://post.example/ferry</guid>'])(
     'finds the URL in %s',
     link => {
       expect(parseRssItem({ link }).headlines[0].url).toBe(
@@ -66,7 +66,7 @@ describe('parseNewsFeed', () => {
     },
   );
 
-  it.each(['<link>javascript:void(0)</link>', '<guid>1234</guid>', ''])(
+  test.each(['<link>javascript:void(0)</link>', '<guid>1234</guid>', ''])(
     'skips an item with the link %j',
     link => {
       expect(parseRssItem({ link })).toMatchObject({
@@ -78,13 +78,13 @@ describe('parseNewsFeed', () => {
     },
   );
 
-  it('skips an item without a title', () => {
+  test('skips an item without a title', () => {
     expect(parseRssItem({ title: '' }).skippedRecords).toEqual([
       { reason: 'no title', label: 'item 1' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['Mon, 01 Feb 2027 09:00:00 -0300', '2027-02-01T12:00:00.000Z'],
     ['Mon, 01 Feb 2027 09:00:00', '2027-02-01T09:00:00.000Z'],
     ['2027-02-01 09:00', '2027-02-01T09:00:00.000Z'],
@@ -93,7 +93,7 @@ describe('parseNewsFeed', () => {
     expect(parseRssItem({ date }).headlines[0].publishedAt).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['', 'is empty'],
     ['<!doctype html><html><body>503</body></html>', 'is an HTML page'],
     ['BEGIN:VCALENDAR', 'is not RSS or Atom'],

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { generateNewsSection } from '../../services/guide/news-section';
 
 function createFeed(name, titles, publishedAt = '2027-02-01T23:30:00.000Z') {
@@ -19,7 +19,7 @@ function listItems(...feeds) {
 }
 
 describe('generateNewsSection', () => {
-  it('shows a headline with its link, publisher and local date', () => {
+  test('shows a headline with its link, publisher and local date', () => {
     expect(listItems(createFeed('Post', ['Ferry returns']))).toEqual([
       {
         title: 'Ferry returns',
@@ -30,18 +30,18 @@ describe('generateNewsSection', () => {
     ]);
   });
 
-  it('shows the publisher alone for an undated headline', () => {
+  test('shows the publisher alone for an undated headline', () => {
     expect(listItems(createFeed('Post', ['Ferry'], null))[0].text).toBe('Post');
   });
 
-  it('keeps a quiet feed beside a busy one', () => {
+  test('keeps a quiet feed beside a busy one', () => {
     const busyFeed = createFeed('Post', range(20).map(String));
     const quietFeed = createFeed('Herald', ['Ferry'], '2027-01-25T09:00:00Z');
 
     expect(listItems(busyFeed, quietFeed).at(-1).title).toBe('Ferry');
   });
 
-  it('shows a headline from two feeds once', () => {
+  test('shows a headline from two feeds once', () => {
     const items = listItems(
       createFeed('Post', ['Ferry returns']),
       createFeed('Herald', ['Ferry Returns!']),
@@ -50,7 +50,7 @@ describe('generateNewsSection', () => {
     expect(items).toHaveLength(1);
   });
 
-  it('omits a feed that stopped over 30 days before the newest headline', () => {
+  test('omits a feed that stopped over 30 days before the newest headline', () => {
     const items = listItems(
       createFeed('Post', ['Ferry returns']),
       createFeed('Herald', ['Ferry stops'], '2026-12-01T09:00:00Z'),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readPbfFeatures } from '../../parsers/osm/pbf.parser';
 import { createCityDirectory } from '../helpers/city-directory';
 import { createMutationArbitrary } from '../helpers/file-mutation';
@@ -19,7 +19,7 @@ async function readPointsById(content) {
 }
 
 describe('readPbfFeatures', () => {
-  it.each([
+  test.each([
     ['a node', 'node/1', { lat: 48.2, lng: 16.37 }],
     ['a way', 'way/1', { lat: 48.211, lng: 16.381 }],
     ['a multipolygon', 'relation/1', { lat: 48.222, lng: 16.392 }],
@@ -32,11 +32,11 @@ describe('readPbfFeatures', () => {
     expect((await readPointsById(EXTRACT))[id]).toEqual(point);
   });
 
-  it('gives no point for a way whose nodes are all outside the extract', async () => {
+  test('gives no point for a way whose nodes are all outside the extract', async () => {
     expect((await readPointsById(EXTRACT))['way/5']).toBeNull();
   });
 
-  it('yields only places and neighbourhoods', async () => {
+  test('yields only places and neighbourhoods', async () => {
     expect(Object.keys(await readPointsById(EXTRACT))).toEqual([
       'node/1',
       'node/8',
@@ -47,7 +47,7 @@ describe('readPbfFeatures', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['a truncated file', EXTRACT.subarray(0, -10), 'truncated or corrupt'],
     [
       'a corrupt block',
@@ -63,7 +63,7 @@ describe('readPbfFeatures', () => {
     await expect(readPointsById(content)).rejects.toThrow(message);
   });
 
-  it('reads or deliberately rejects any mutated file', async () => {
+  test('reads or deliberately rejects any mutated file', async () => {
     await fc.assert(
       fc.asyncProperty(createMutationArbitrary(EXTRACT), async mutatedFile => {
         await readPointsById(mutatedFile).catch(error =>

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { collectPlaces } from '../../parsers/osm/place-collection';
 
 const POINT = { lat: 48.2, lng: 16.37 };
@@ -21,7 +21,7 @@ function parseCafe(tags, options) {
 }
 
 describe('collectPlaces', () => {
-  it.each([
+  test.each([
     [{ amenity: 'fast_food' }, ['restaurant']],
     [{ amenity: 'cafe', shop: 'bakery' }, ['cafe', 'bakery']],
     [{ amenity: 'restaurant; Bar' }, ['restaurant', 'bar']],
@@ -33,7 +33,7 @@ describe('collectPlaces', () => {
     expect(await parsePlace(tags)).toMatchObject({ categoryIds });
   });
 
-  it.each([
+  test.each([
     [{ amenity: 'pub' }, true],
     [{ amenity: 'biergarten' }, false],
     [{ tourism: 'zoo' }, false],
@@ -44,7 +44,7 @@ describe('collectPlaces', () => {
     expect(await parsePlace(tags)).toMatchObject({ isIndoor });
   });
 
-  it.each([
+  test.each([
     [{ name: undefined }, 'no name'],
     [{ name: 'x'.repeat(256) }, 'name longer than 255 characters'],
     [{ amenity: 'bank' }, 'no supported category'],
@@ -59,7 +59,7 @@ describe('collectPlaces', () => {
     });
   });
 
-  it.each([
+  test.each([
     [null, 'no valid coordinates'],
     [{ lat: 48.3, lng: 16.37 }, 'outside radiusKm'],
   ])('skips a café at %j: %s', async (point, reason) => {
@@ -67,7 +67,7 @@ describe('collectPlaces', () => {
     expect(skippedRecords).toEqual([{ reason, label: 'node/1' }]);
   });
 
-  it.each([
+  test.each([
     ['吉野家', 'Yoshinoya'],
     ['Bar Ёлка', 'Yoshinoya'],
     ['Café Łódź 24', null],
@@ -78,7 +78,7 @@ describe('collectPlaces', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['AT', { 'addr:street': 'Graben', 'addr:housenumber': '1' }, 'Graben 1'],
     [
       'CA',
@@ -119,7 +119,7 @@ describe('collectPlaces', () => {
     },
   );
 
-  it.each([
+  test.each([
     [{ wheelchair: 'designated' }, { wheelchair: 'yes' }],
     [{ wheelchair: 'limited' }, { wheelchair: 'limited' }],
     [{ wheelchair: 'yes;no' }, { wheelchair: null }],
@@ -139,7 +139,7 @@ describe('collectPlaces', () => {
     expect(await parseCafe(tags)).toMatchObject(expected);
   });
 
-  it('collects a suburb as a neighbourhood', async () => {
+  test('collects a suburb as a neighbourhood', async () => {
     expect(await collectFeature({ name: 'Neubau', place: 'suburb' })).toEqual({
       places: [],
       neighbourhoods: [

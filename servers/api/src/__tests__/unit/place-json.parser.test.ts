@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parsePlaceJson } from '../../parsers/osm/place-json.parser';
 
 const tags = { name: 'Park' };
@@ -31,7 +31,7 @@ function parseFeature(feature) {
 }
 
 describe('Overpass JSON', () => {
-  it.each([
+  test.each([
     ['center', { center: { lat: 11, lon: 22 } }],
     ['geometry', { geometry: [...CORNERS, null] }],
     ['bounds', { bounds: { minlat: 10, minlon: 20, maxlat: 12, maxlon: 24 } }],
@@ -58,7 +58,7 @@ describe('Overpass JSON', () => {
     ]);
   });
 
-  it('rejects a result that a runtime error cut short', () => {
+  test('rejects a result that a runtime error cut short', () => {
     const text = JSON.stringify({
       elements: [],
       remark: 'runtime error: Query timed out',
@@ -70,7 +70,7 @@ describe('Overpass JSON', () => {
 });
 
 describe('GeoJSON', () => {
-  it.each([
+  test.each([
     { type: 'Point', coordinates: [22, 11, 300] },
     { type: 'LineString', coordinates: RING },
     { type: 'Polygon', coordinates: [RING] },
@@ -83,7 +83,7 @@ describe('GeoJSON', () => {
     expect(parseFeature({ geometry }).point).toEqual(CENTER);
   });
 
-  it('locates an area that spans the antimeridian', () => {
+  test('locates an area that spans the antimeridian', () => {
     const geometry = {
       type: 'LineString',
       coordinates: [
@@ -94,14 +94,14 @@ describe('GeoJSON', () => {
     expect(parseFeature({ geometry }).point).toEqual({ lat: 1, lng: -179.9 });
   });
 
-  it.each([null, { type: 'Point', coordinates: [1822723, 6141564] }])(
+  test.each([null, { type: 'Point', coordinates: [1822723, 6141564] }])(
     'gives no point for the geometry %j',
     geometry => {
       expect(parseFeature({ geometry }).point).toBeNull();
     },
   );
 
-  it.each([
+  test.each([
     [{ id: 'poi/7' }, 'poi/7'],
     [{ id: 0 }, '0'],
     [{ properties: { '@id': 'way/7' } }, 'way/7'],
@@ -110,17 +110,17 @@ describe('GeoJSON', () => {
     expect(parseFeature(feature).id).toBe(id);
   });
 
-  it('derives a missing id from the name and position only', () => {
+  test('derives a missing id from the name and position only', () => {
     const { id } = parseFeature({ properties: { ...tags, phone: '555' } });
     expect(id).toBe(parseFeature({}).id);
     expect(id).not.toBe(parseFeature({ properties: { name: 'Garden' } }).id);
   });
 
-  it('reads tags that are nested in a property', () => {
+  test('reads tags that are nested in a property', () => {
     expect(parseFeature({ properties: { tags } }).tags).toEqual(tags);
   });
 
-  it('removes the characters that PostgreSQL cannot store', () => {
+  test('removes the characters that PostgreSQL cannot store', () => {
     expect(parseFeature({ properties: { name: ' Uno\0\ud800' } }).tags).toEqual(
       { name: 'Uno' },
     );
@@ -128,7 +128,7 @@ describe('GeoJSON', () => {
 });
 
 describe('an unusable file', () => {
-  it.each([
+  test.each([
     ['{"elements": [{"type": "no', 'truncated or not valid JSON'],
     ['<!doctype html>', 'HTML or XML, not JSON'],
     ['{"hourly": {}}', 'neither the "elements"'],

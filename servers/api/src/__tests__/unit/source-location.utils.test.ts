@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   getSourceLabel,
   resolveLocation,
 } from '../../utils/source-location.utils';
 
 describe('getSourceLabel', () => {
-  it.each([
+  test.each([
     ['https://feeds.test/events.ics', 'https://feeds.test/events.ics'],
     [
       'https://user:secret@feeds.test/events.ics',
@@ -28,7 +28,7 @@ describe('getSourceLabel', () => {
 });
 
 describe('resolveLocation in a downloaded file', () => {
-  it.each([
+  test.each([
     ['a.jpg', 'https://feeds.test/data/a.jpg'],
     ['/srv/a.jpg', 'https://feeds.test/srv/a.jpg'],
     ['file:///srv/a.jpg', null],
