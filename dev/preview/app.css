@@ -27,3 +27,8 @@ input:focus {
     background: #000;
   }
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on, and paints the thumb teal. */
+[role='switch'] [style*='rgb(0, 150, 136)'] {
+  background-color: #fff !important;
+}
