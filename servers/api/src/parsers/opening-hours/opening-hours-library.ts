@@ -18,7 +18,7 @@ const NO_WARNINGS = { warnings_severity: 0 } as unknown as optional_conf;
 const UNSAFE_VALUE_PATTERN = /\d{5}|(?:\+[^+]*){9}/;
 
 /** A call takes milliseconds. The timeout ends an endless loop that no check here foresees. */
-const CALL_TIMEOUT_MS = 10 * SECOND_MS;
+const CALL_TIMEOUT_MS = 3 * SECOND_MS;
 const callContext = createContext();
 
 /** The library takes milliseconds per value, and a city's values are read once for each source. */
