@@ -1,0 +1,63 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { listNearbyPlaces } from '../../db/repositories/nearby-place.repository';
+import { insertCity, VIENNA_CENTER } from '../helpers/row-builders';
+import { TEST_TIME } from '../helpers/test-clock';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database } = await setUpDatabase({ keepsRows: true });
+
+beforeAll(async () => {
+  await insertCity(database);
+  await database.query(
+    `INSERT INTO places (id, city_key, name, search_name, category_ids, is_indoor, lat, lng, timezone, address)
+     SELECT n, 'vienna', '', '', ARRAY[CASE WHEN n % 100 = 0 THEN 'museum' ELSE 'cafe' END], true,
+       48.2 + sin(n) / 10, 16.4 + cos(7 * n) / 10, 'Europe/Vienna', ''
+     FROM generate_series(1, 3000) AS n`,
+  );
+});
+
+/** Returns the plan of the places query with every filter on. */
+async function explainQuery(sort, categoryIds) {
+  const explainingDatabase = {
+    query: ({ text, values }) => database.query(`EXPLAIN ${text}`, values),
+  };
+  const criteria = {
+    origin: VIENNA_CENTER,
+    radiusM: 25_000,
+    categoryIds,
+    requiresWheelchairAccess: true,
+    diet: 'vegan',
+    referenceTime: TEST_TIME,
+    openUntil: TEST_TIME,
+  };
+  const rows = await listNearbyPlaces(
+    explainingDatabase,
+    criteria,
+    { sort, rowLimit: 31 },
+    true,
+  );
+  return rows.map(row => row['QUERY PLAN']).join('\n');
+}
+
+describe.each([
+  ['before ANALYZE', 'SELECT'],
+  ['after ANALYZE', 'ANALYZE'],
+])('%s', (_state, statement) => {
+  beforeAll(() => database.query(statement));
+
+  test.each([
+    ['distance', [], 'places_position_index'],
+    ['rating', [], 'places_position_index'],
+    ['distance', ['museum'], 'places_museum_index'],
+    ['rating', ['museum'], 'places_museum_index'],
+  ])(
+    'the %s sort of %j reads %s in order',
+    async (sort, categoryIds, indexName) => {
+      expect(await explainQuery(sort, categoryIds)).toMatch(
+        new RegExp(
+          `Index Scan using ${indexName} .*\n.*hours_level.*\n *Order By`,
+        ),
+      );
+    },
+  );
+});
