@@ -6,10 +6,11 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useHttpClient } from '../contexts/HttpClientContext';
 import type { HttpClient } from '../services/http-client';
 import { getErrorCode } from '../utils/error.utils';
-import { findListedEvent } from './useEvents';
+import { EVENTS_QUERY_KEY, findListedEvent } from './useEvents';
 
 function createEventQuery(
   httpClient: HttpClient,
@@ -34,13 +35,22 @@ export function isEventUnlistedError(error: unknown): boolean {
 export function useEvent(eventId: string): UseQueryResult<CityEvent> {
   const httpClient = useHttpClient();
   const queryClient = useQueryClient();
-  return useQuery({
+  const query = useQuery({
     ...createEventQuery(httpClient, eventId),
     initialData: () => findListedEvent(queryClient, eventId)?.event,
     initialDataUpdatedAt: () =>
       findListedEvent(queryClient, eventId)?.updatedAt,
     refetchOnMount: 'always',
   });
+  const isUnlisted = isEventUnlistedError(query.error);
+
+  useEffect(() => {
+    if (isUnlisted) {
+      queryClient.invalidateQueries({ queryKey: EVENTS_QUERY_KEY });
+    }
+  }, [isUnlisted, queryClient]);
+
+  return query;
 }
 
 export function useEventsById(eventIds: string[]): UseQueryResult<CityEvent>[] {

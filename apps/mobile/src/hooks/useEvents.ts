@@ -15,7 +15,7 @@ import type { Dayjs } from 'dayjs';
 import { STALE_TIMES } from '../constants/query.constants';
 import { useHttpClient } from '../contexts/HttpClientContext';
 
-const EVENTS_QUERY_KEY = ['events'];
+export const EVENTS_QUERY_KEY = ['events'];
 
 type EventPages = InfiniteData<Page<CityEvent>>;
 

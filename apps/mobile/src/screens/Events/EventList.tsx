@@ -71,9 +71,7 @@ export function EventList({
     }
     // With a next page, every loaded event has ended but later ones exist.
     return query.isPending || query.hasNextPage ? (
-      <View style={styles.item}>
-        <EventCardSkeleton />
-      </View>
+      <EventCardSkeleton />
     ) : (
       emptyState
     );
@@ -99,6 +97,7 @@ export function EventList({
         </View>
       }
       ListEmptyComponent={renderWithoutEvents()}
+      ListEmptyComponentStyle={styles.item}
       ListFooterComponent={
         <View style={styles.item}>
           {query.isFetchingNextPage && <EventCardSkeleton cardCount={1} />}
