@@ -74,3 +74,60 @@ export function buildPlace(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildPlaceDetail(overrides = {}) {
+  return buildPlace({
+    distanceM: null,
+    hours: [{ day: 3, open: '08:00', close: '18:00' }],
+    firstDay: 3,
+    unknownHoursDays: [],
+    price: null,
+    photoUrls: [],
+    photos: [],
+    website: null,
+    phone: null,
+    isSaved: false,
+    userRating: null,
+    ...overrides,
+  });
+}
+
+/** From 19:30 to 21:30 in Vienna on the day of TEST_TIME, 1.1 km from the centre. */
+export function buildEvent(overrides = {}) {
+  return {
+    id: 'event-1',
+    cityKey: 'vienna',
+    title: 'String Quartet',
+    categoryId: 'music',
+    description: 'Haydn by candlelight.',
+    venueName: 'Aurora Hall',
+    address: 'Ring 1',
+    lat: VIENNA_CENTER.lat + 0.01,
+    lng: VIENNA_CENTER.lng,
+    isLocationExact: true,
+    startsAt: '2027-02-03T19:30:00+01:00',
+    endsAt: '2027-02-03T21:30:00+01:00',
+    startUtcOffsetMinutes: 60,
+    endUtcOffsetMinutes: 60,
+    isAllDay: false,
+    isOngoing: false,
+    priceText: '€29',
+    sourceName: 'City Listings',
+    sourceUrl: 'https://example.org/quartet',
+    ...overrides,
+  };
+}
+
+/** All day from 20 January to 28 February. */
+export function buildExhibition(overrides = {}) {
+  return buildEvent({
+    id: 'exhibition-1',
+    title: 'Weather Vanes',
+    categoryId: 'exhibition',
+    startsAt: '2027-01-20T00:00:00+01:00',
+    endsAt: '2027-03-01T00:00:00+01:00',
+    isAllDay: true,
+    isOngoing: true,
+    ...overrides,
+  });
+}

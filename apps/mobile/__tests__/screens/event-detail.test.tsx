@@ -1,0 +1,195 @@
+import { screen } from '@testing-library/react-native';
+import { getCardTitles, renderEvents } from '../helpers/events';
+import {
+  createErrorResponse,
+  createPageResponse,
+  NETWORK_FAILURE,
+} from '../helpers/mock-api';
+import { advanceMinutes } from '../helpers/place-list';
+import { buildEvent, buildPlace } from '../helpers/record-builders';
+import { pressControl } from '../helpers/render-app';
+
+const EVENT_ROUTE = 'GET /events/event-1';
+const OPEN_AFTER_ROUTE = 'GET /events/event-1/places-open-after';
+
+async function renderEventDetail({
+  event = buildEvent(),
+  routes,
+  ...options
+} = {}) {
+  const app = await renderEvents({
+    events: [event],
+    routes: { [EVENT_ROUTE]: event, [OPEN_AFTER_ROUTE]: [], ...routes },
+    ...options,
+  });
+  await pressControl(/^String Quartet/);
+  return app;
+}
+
+test('the page shows time, venue, distance, price, description and source', async () => {
+  await renderEventDetail();
+
+  for (const text of [
+    'Wednesday 3 February',
+    /^19:30 – 21:30/,
+    'Aurora Hall',
+    '1.1 km away',
+    '€29',
+    'Haydn by candlelight.',
+    'Source: City Listings',
+  ]) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+});
+
+test("times in another timezone than the phone's are marked as local", async () => {
+  // No timezone has this offset, so it differs from that of any test machine.
+  await renderEventDetail({
+    event: buildEvent({ startUtcOffsetMinutes: 90, endUtcOffsetMinutes: 90 }),
+  });
+
+  expect(screen.getByText('20:00 – 22:00 · Local time')).toBeVisible();
+});
+
+test('View source opens the source URL', async () => {
+  const { dependencies } = await renderEventDetail();
+
+  await pressControl('View source');
+
+  expect(dependencies.system.openUrl).toHaveBeenCalledWith(
+    'https://example.org/quartet',
+  );
+});
+
+test('an event without a source URL has no View source button', async () => {
+  await renderEventDetail({ event: buildEvent({ sourceUrl: '' }) });
+
+  expect(screen.queryByText('View source')).toBeNull();
+});
+
+test("Directions opens the venue's coordinates", async () => {
+  const { dependencies } = await renderEventDetail();
+
+  await pressControl(/^Directions/, 'link');
+
+  expect(dependencies.system.openUrl).toHaveBeenCalledWith(
+    expect.stringContaining('48.218200,16.373800'),
+  );
+});
+
+test('an inexact location has no distance or directions', async () => {
+  await renderEventDetail({ event: buildEvent({ isLocationExact: false }) });
+
+  expect(screen.queryByText(/Directions|away/)).toBeNull();
+});
+
+test('Add to calendar opens the editor with the event', async () => {
+  const { dependencies } = await renderEventDetail();
+
+  await pressControl('Add to calendar');
+
+  expect(dependencies.system.addCalendarEntry).toHaveBeenCalledWith({
+    title: 'String Quartet',
+    startsAt: new Date('2027-02-03T18:30:00Z'),
+    endsAt: new Date('2027-02-03T20:30:00Z'),
+    isAllDay: false,
+    location: 'Aurora Hall, Ring 1',
+    notes: 'Haydn by candlelight.\n\nhttps://example.org/quartet',
+  });
+});
+
+test('a calendar that cannot be opened shows a toast', async () => {
+  const { dependencies } = await renderEventDetail();
+  dependencies.system.addCalendarEntry.mockRejectedValue(
+    new Error('No calendar app'),
+  );
+
+  await pressControl('Add to calendar');
+
+  expect(screen.getByText("Couldn't open your calendar.")).toBeVisible();
+});
+
+test('Share sends the title, time, venue and link', async () => {
+  const { dependencies } = await renderEventDetail();
+
+  await pressControl('Share');
+
+  expect(dependencies.system.shareText).toHaveBeenCalledWith({
+    title: 'String Quartet',
+    message:
+      'String Quartet\nWednesday 3 February\n19:30 – 21:30\nAurora Hall, Ring 1\nhttps://example.org/quartet',
+  });
+});
+
+test("places open after the event are judged at the event's end", async () => {
+  await renderEventDetail({
+    routes: {
+      [OPEN_AFTER_ROUTE]: [
+        buildPlace({ closesAt: '2027-02-03T22:30:00+01:00' }),
+      ],
+    },
+  });
+
+  expect(screen.getByText('Closes 22:30')).toBeVisible();
+});
+
+test('the page says when no place is known to stay open', async () => {
+  await renderEventDetail();
+
+  expect(screen.getByText(/We don't know of .* after 21:30/)).toBeVisible();
+});
+
+test('failed places can be retried', async () => {
+  const { api } = await renderEventDetail({
+    routes: { [OPEN_AFTER_ROUTE]: createErrorResponse(503) },
+  });
+
+  api.routes[OPEN_AFTER_ROUTE] = [buildPlace({ name: 'Late Bar' })];
+  await pressControl('Try again');
+
+  expect(screen.getByText('Late Bar')).toBeVisible();
+});
+
+test.each([{ isLocationExact: false }, { endsAt: null }, { isAllDay: true }])(
+  'an event with %j lists no places',
+  async overrides => {
+    await renderEventDetail({ event: buildEvent(overrides) });
+
+    expect(screen.queryByText('Open after the event')).toBeNull();
+  },
+);
+
+test('an event is marked once it has ended', async () => {
+  await renderEventDetail({ time: '2027-02-03T21:29:00+01:00' });
+
+  await advanceMinutes(1);
+
+  expect(screen.getByText('Ended')).toBeVisible();
+});
+
+test("offline, the page shows the list's record", async () => {
+  await renderEventDetail({ routes: { [EVENT_ROUTE]: NETWORK_FAILURE } });
+
+  expect(screen.getByText('Haydn by candlelight.')).toBeVisible();
+});
+
+test('an event that its feed dropped is shown as no longer listed', async () => {
+  await renderEventDetail({
+    routes: { [EVENT_ROUTE]: createErrorResponse(404, 'event_not_found') },
+  });
+
+  expect(screen.getByText('No longer listed')).toBeVisible();
+});
+
+test('the list reloads after one of its events proves to be no longer listed', async () => {
+  const { api } = await renderEventDetail({
+    routes: { [EVENT_ROUTE]: createErrorResponse(404, 'event_not_found') },
+  });
+
+  api.routes['GET /events'] = createPageResponse([
+    buildEvent({ id: 'event-2', title: 'Organ Hour' }),
+  ]);
+  await pressControl('See all events');
+
+  expect(getCardTitles()).toEqual(['Organ Hour']);
+});

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createMockPushGateway,
+  getCardTitles,
+  openNotification,
+} from '../helpers/events';
+import { createErrorResponse } from '../helpers/mock-api';
+import {
+  buildEvent,
+  buildExhibition,
+  FREE_ACCOUNT,
+  PREMIUM_ACCOUNT,
+} from '../helpers/record-builders';
+import { pressControl, renderApp } from '../helpers/render-app';
+
+async function renderWeeklySelection({ routes, ...options } = {}) {
+  const pushGateway = createMockPushGateway();
+  const app = await renderApp({
+    account: PREMIUM_ACCOUNT,
+    pushGateway,
+    routes: {
+      'GET /events/event-1': buildEvent(),
+      'GET /events/exhibition-1': buildExhibition(),
+      ...routes,
+    },
+    ...options,
+  });
+  await openNotification(pushGateway, ['event-1', 'exhibition-1']);
+  return app;
+}
+
+test('an opened notification shows its events', async () => {
+  await renderWeeklySelection();
+
+  expect(getCardTitles()).toEqual(['String Quartet', 'Weather Vanes']);
+});
+
+test('an event that is no longer listed is left out with a note', async () => {
+  await renderWeeklySelection({
+    routes: {
+      'GET /events/event-1': createErrorResponse(404, 'event_not_found'),
+    },
+  });
+
+  expect(getCardTitles()).toEqual(['Weather Vanes']);
+  expect(screen.getByText(/are left out/)).toBeVisible();
+});
+
+test('an old notification says that its events are over', async () => {
+  await renderWeeklySelection({ time: '2027-03-02T12:00:00+01:00' });
+
+  expect(screen.getByText('These events are over')).toBeVisible();
+});
+
+test('an event that failed to load can be retried', async () => {
+  const { api } = await renderWeeklySelection({
+    routes: { 'GET /events/event-1': createErrorResponse(503) },
+  });
+
+  api.routes['GET /events/event-1'] = buildEvent();
+  await pressControl('Try again');
+
+  expect(getCardTitles()).toEqual(['String Quartet', 'Weather Vanes']);
+});
+
+test('a notification opened after Premium expired shows the Paywall', async () => {
+  await renderWeeklySelection({ account: FREE_ACCOUNT });
+
+  expect(screen.getByText('Cityvane Premium')).toBeOnTheScreen();
+});

@@ -1,0 +1,29 @@
+import {
+  createCalendarEntry,
+  listVenueLines,
+} from '../../src/utils/event-export.utils';
+import { buildEvent, buildExhibition } from '../helpers/record-builders';
+
+test("an all-day calendar entry has the city's dates at UTC midnight", () => {
+  expect(createCalendarEntry(buildExhibition())).toMatchObject({
+    isAllDay: true,
+    startsAt: new Date('2027-01-20T00:00:00Z'),
+    endsAt: new Date('2027-03-01T00:00:00Z'),
+  });
+});
+
+test('the calendar entry of an event without an end lasts an hour', () => {
+  expect(createCalendarEntry(buildEvent({ endsAt: null })).endsAt).toEqual(
+    new Date('2027-02-03T20:30:00+01:00'),
+  );
+});
+
+test('the address replaces a missing venue name', () => {
+  expect(listVenueLines(buildEvent({ venueName: '' }))).toEqual(['Ring 1']);
+});
+
+test('an address that equals the venue name is listed once', () => {
+  expect(listVenueLines(buildEvent({ venueName: 'Ring 1' }))).toEqual([
+    'Ring 1',
+  ]);
+});
