@@ -1,0 +1,169 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+
+function getListRows(page: Page) {
+  return page.getByTestId('place-list').getByTestId('place-row');
+}
+
+async function openCategory(page: Page, name: string) {
+  await page.getByRole('button', { name, exact: true }).click();
+  await expect(getListRows(page).first()).toBeVisible();
+}
+
+/** Null is an unrated place. The list recycles its rows, so the DOM's order is not the visible one. */
+async function getRatings(page: Page) {
+  const labels = await getListRows(page).evaluateAll(rows =>
+    rows
+      .sort(
+        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+      )
+      .map(row => row.ariaLabel),
+  );
+  return labels
+    .map(label => /Rated ([\d.]+)/.exec(label))
+    .map(match => match && Number(match[1]));
+}
+
+test('acceptance 1: a fresh install leads to suggestions and a list of places', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ isFreshInstall: true });
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(page.getByText('Near you')).toBeVisible();
+  await expect(page.getByTestId('suggestion')).toHaveCount(4);
+
+  await openCategory(page, 'Cafés');
+
+  await expect(
+    getListRows(page).filter({ hasText: 'Café Morgenstern' }),
+  ).toHaveText(/Café Morgenstern.*Café · Open.*Domgasse 6.*9\.2.*90 m/);
+});
+
+test.describe('with every row of the list on screen', () => {
+  test.use({ viewport: { width: 390, height: 4000 } });
+
+  test.beforeEach(async ({ app, page }) => {
+    await app.launch({ time: '2027-05-12T19:30:00+02:00' });
+    await openCategory(page, 'Cafés');
+    await expect(page.getByText("That's everything")).toBeInViewport();
+  });
+
+  test('acceptance 2: Open now leaves only open places', async ({ page }) => {
+    const rows = getListRows(page);
+    await expect(rows.filter({ hasText: 'Hours not listed' })).not.toHaveCount(
+      0,
+    );
+    await expect(rows.filter({ hasText: /Closed|Opens/ })).not.toHaveCount(0);
+    const openRowTexts = await rows
+      .filter({ hasNotText: /Hours not listed|Closed|Opens/ })
+      .allTextContents();
+    expect(openRowTexts).not.toEqual([]);
+
+    await page.getByRole('checkbox', { name: 'Open now' }).click();
+
+    await expect(rows).toHaveText(openRowTexts);
+  });
+
+  test('acceptance 3: the rating sort is descending, with unrated places last', async ({
+    page,
+  }) => {
+    const ratings = await getRatings(page);
+    const expectedRatings = ratings.toSorted((a, b) => (b ?? -1) - (a ?? -1));
+    expect(ratings).toContain(null);
+    expect(ratings).not.toEqual(expectedRatings);
+
+    await page.getByRole('radio', { name: 'Rating' }).click();
+
+    await expect.poll(() => getRatings(page)).toEqual(expectedRatings);
+  });
+});
+
+test('acceptance 4: rain at 16:00 puts cafés and indoor categories before parks', async ({
+  app,
+  page,
+}) => {
+  await app.launch({
+    time: '2027-05-12T16:00:00+02:00',
+    controls: { weather: 'rain' },
+  });
+
+  await expect(page.getByTestId('suggestion')).toHaveText([
+    'Cafés',
+    'Restaurants',
+    'Museums',
+    'Entertainment',
+  ]);
+});
+
+test('acceptance 5: Home suggests categories when the weather is unavailable', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ controls: { weather: 'unavailable' } });
+
+  await expect(page.getByText('Weather unavailable')).toBeVisible();
+  await expect(page.getByTestId('suggestion')).toHaveText([
+    'Restaurants',
+    'Cafés',
+    'Parks',
+    'Attractions',
+  ]);
+});
+
+test('the weather card keeps its height when the weather becomes unavailable', async ({
+  app,
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ controls: { weather: 'rain' } });
+  const card = page.getByTestId('weather-card');
+  await expect(card).toContainText('Raining');
+  const { height } = await card.boundingBox();
+
+  await server.setControls({ weather: 'unavailable' });
+  await app.resume();
+
+  await expect(card).toContainText('Weather unavailable');
+  expect(await card.boundingBox()).toMatchObject({ height });
+});
+
+test('scrolling loads every page of the list', async ({ app, page }) => {
+  await app.launch();
+  await openCategory(page, 'All places');
+  await getListRows(page).first().hover();
+
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 10_000);
+        return page.getByText("That's everything within 2 km.").isVisible();
+      },
+      { intervals: [200] },
+    )
+    .toBe(true);
+});
+
+test('an offline start after a short walk shows the last list', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.launch();
+  await openCategory(page, 'Cafés');
+  await app.waitUntilCached('Kleines Mokkastübchen');
+
+  await server.setControls({
+    network: 'offline',
+    location: { lat: 48.2075, lng: 16.376 },
+  });
+  await app.restart();
+  await openCategory(page, 'Cafés');
+
+  await expect(page.getByTestId('place-list')).toContainText(
+    /You're offline.*Kleines Mokkastübchen/,
+  );
+});
