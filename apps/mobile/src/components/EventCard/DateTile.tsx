@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, type Tone } from '../../constants/theme.constants';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDate } from '../../utils/time.utils';
 import { AppText } from '../AppText';
 
@@ -21,8 +22,15 @@ export function DateTile({
   caption = formatDate(date, 'shortWeekday'),
 }: DateTileProps): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View
+      style={[
+        styles.tile,
+        isLargeText && styles.singleLineTile,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
+    >
       <AppText variant="badge" color={tone}>
         {caption}
       </AppText>
@@ -45,5 +53,11 @@ const styles = StyleSheet.create({
     minHeight: DATE_TILE_SIZE.height,
     padding: SPACING.sm,
     borderRadius: RADII.image,
+  },
+  singleLineTile: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+    minHeight: 0,
   },
 });

@@ -8,6 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { GUIDE_SECTION_STYLES } from '../../constants/guide-section.constants';
 import { SPACING } from '../../constants/theme.constants';
 import { useCurrentTime } from '../../contexts/CurrentTimeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDate } from '../../utils/time.utils';
 import { GuideLinkList } from './GuideLinkList';
 import { GuideParagraph } from './GuideParagraph';
@@ -23,6 +24,7 @@ export const GuideSectionCard = memo(function GuideSectionCard({
   section: { key, items, sources, updatedAt },
 }: GuideSectionCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isFromThisYear =
     new Date(updatedAt).getFullYear() === useCurrentTime().getFullYear();
   const date = formatDate(updatedAt, isFromThisYear ? 'date' : 'dateWithYear');
@@ -30,7 +32,9 @@ export const GuideSectionCard = memo(function GuideSectionCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile {...GUIDE_SECTION_STYLES[key]} size={SECTION_ICON_SIZE} />
+        {!isLargeText && (
+          <IconTile {...GUIDE_SECTION_STYLES[key]} size={SECTION_ICON_SIZE} />
+        )}
         <View style={styles.titles}>
           <AppText variant="title" role="heading">
             {t(`guide.sections.${key}`)}
