@@ -73,5 +73,10 @@ const useStyles = createThemedStyles(colors => ({
   frame: { flex: 1, pointerEvents: 'box-none' },
   panel: { flexShrink: 1, backgroundColor: colors.card },
   sheet: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  dialog: { margin: SPACING.lg, borderRadius: RADII.dialog },
+  dialog: {
+    margin: SPACING.lg,
+    borderRadius: RADII.dialog,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
 }));
