@@ -1,0 +1,46 @@
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ app, page }) => {
+  await app.launch({ login: 'premium' });
+  await page.getByRole('tab', { name: 'Guide' }).click();
+});
+
+test('acceptance 10: offline, the cached guide shows with its updated date and sources', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.waitUntilCached('Viennese cooking');
+
+  await server.setControls({ network: 'offline' });
+  await app.restart();
+  await page.getByRole('tab', { name: 'Guide' }).click();
+
+  const guide = page.getByTestId('guide-sections');
+  await expect(guide.getByText("You're offline. Last updated")).toBeVisible();
+  await expect(guide.getByText('Viennese cooking')).toBeVisible();
+  await expect(guide.getByText('Updated 12 May', { exact: true })).toHaveCount(
+    7,
+  );
+  await expect(
+    guide
+      .getByRole('link', { name: 'Cityvane sample article, example.org' })
+      .first(),
+  ).toBeVisible();
+});
+
+test('a chip scrolls to its section', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Curiosities' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Curiosities' }),
+  ).toBeInViewport();
+});
+
+test('the selected chip follows the scroll position', async ({ page }) => {
+  await page
+    .getByRole('heading', { name: 'Local news' })
+    .evaluate(heading => heading.scrollIntoView({ behavior: 'smooth' }));
+
+  await expect(page.getByRole('radio', { name: 'Local news' })).toBeChecked();
+});
