@@ -12,6 +12,7 @@ import {
   type ScheduleDefinition,
   type StoredSchedule,
 } from '../db/repositories/schedule.repository';
+import { getHolidayRegion } from '../parsers/opening-hours/holiday-region';
 import { parseOpeningHours } from '../parsers/opening-hours/opening-hours.parser';
 import type { CoreDependencies } from '../types/dependency.types';
 import type { HolidayRegion, OpeningRule } from '../types/opening-hours.types';
@@ -67,18 +68,19 @@ function getScheduleKey(schedule: ScheduleDefinition): string {
  */
 export async function ensureSchedules(
   transaction: PoolClient,
-  city: HolidayRegion,
+  city: HolidayRegion & { name?: string },
   requests: ScheduleRequest[],
   now: Date,
 ): Promise<(number | null)[]> {
-  const definitions = createDefinitions(city, requests);
+  const holidayRegion = getHolidayRegion(city);
+  const definitions = createDefinitions(holidayRegion, requests);
   const distinctDefinitions = uniqBy(compact(definitions), getScheduleKey);
   const expandSchedule = createScheduleExpander(now);
 
   await lockSchedules(transaction);
   const storedSchedules = await listSchedulesByValue(
     transaction,
-    city,
+    holidayRegion,
     uniq(distinctDefinitions.map(({ openingHours }) => openingHours)),
     getRequiredRange(now),
   );

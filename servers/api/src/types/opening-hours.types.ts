@@ -27,7 +27,7 @@ export interface OpeningRule {
 /** Selects the calendars of public and school holidays. */
 export interface HolidayRegion {
   countryCode: string;
-  /** The region's local name or its ISO 3166-2 code. */
+  /** The region's name or ISO 3166-2 code. A local calendar may follow: `Bayern/EVANG`. */
   region: string | null;
 }
 

@@ -1,6 +1,7 @@
 // The opening_hours library corrects spelling and decides which dates a selector matches. It
 // evaluates no times here: it reads the process timezone, drops the hours after midnight when a
-// later rule matches, and throws on polar days.
+// later rule matches, and throws on polar days. Nor does it supply public holidays, because it
+// applies a town's holidays to the whole region.
 import { SECOND_MS } from '@cityvane/shared';
 import { noop } from 'es-toolkit';
 import { createContext, runInContext } from 'node:vm';
@@ -28,10 +29,11 @@ function toLibraryLocation({
   countryCode,
   region,
 }: HolidayRegion): nominatim_object {
+  const [regionText = ''] = region?.split('/') ?? [];
   const address = {
     country_code: countryCode.toLowerCase(),
-    state: region ?? '',
-    'ISO3166-2-lvl4': region,
+    state: regionText,
+    'ISO3166-2-lvl4': regionText,
   };
   return { lat: 0, lon: 0, address };
 }

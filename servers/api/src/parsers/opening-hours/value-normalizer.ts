@@ -7,7 +7,7 @@ const MAX_VALUE_LENGTH = 510;
 /** The library refuses to parse `PH` and `SH` for a region without that calendar. */
 const REGION_WITH_ALL_CALENDARS = { countryCode: 'DE', region: 'Berlin' };
 
-const WEEKDAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
+export const WEEKDAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
 const DAY_RANGE = `(?:${WEEKDAY}(?:-${WEEKDAY})?|PH)`;
 const DAY_LIST = `${DAY_RANGE}(?:,${DAY_RANGE})*`;
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseCityFile } from '../../parsers/city-file/city-file.parser';
+import { assertKnownRegion } from '../../parsers/opening-hours/holiday-region';
 import type { CityFile } from '../../types/city.types';
 import { getErrorMessage } from '../../utils/error.utils';
 import { assertUsableFile } from './source-file';
@@ -13,7 +14,9 @@ export async function readCityFile(filePath: string): Promise<CityFile> {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(
       await readFile(filePath),
     );
-    return parseCityFile(text, path.resolve(filePath));
+    const cityFile = parseCityFile(text, path.resolve(filePath));
+    assertKnownRegion(cityFile.city);
+    return cityFile;
   } catch (error) {
     const lines = getErrorMessage(error).split('\n');
     throw new Error(lines.map(line => `${filePath}: ${line}`).join('\n'), {
