@@ -2,12 +2,12 @@ import type { PlaceLookup } from '@cityvane/shared';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { PLACE_CATEGORY_STYLES } from '../constants/place-category.constants';
 import { SPACING } from '../constants/theme.constants';
 import { useCurrentTime } from '../contexts/CurrentTimeContext';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useAppSelector } from '../store/store.hooks';
 import { getOpeningStatus } from '../utils/opening-status.utils';
+import { getPlaceStyle } from '../utils/place-category.utils';
 import { formatDistance } from '../utils/unit.utils';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -71,10 +71,7 @@ export const PlaceRow = memo(function PlaceRow({
         onPress={() => onPress(place.id)}
         style={styles.target}
       >
-        <IconTile
-          {...PLACE_CATEGORY_STYLES[place.categoryIds[0]]}
-          size={tileSize}
-        />
+        <IconTile {...getPlaceStyle(place)} size={tileSize} />
         <View style={styles.content}>
           <View style={!isLargeText && styles.columns}>
             <View style={styles.texts}>

@@ -1,4 +1,8 @@
-import { PLACE_CATEGORY_IDS, type PlaceCategoryId } from '@cityvane/shared';
+import {
+  PLACE_CATEGORY_IDS,
+  type Place,
+  type PlaceCategoryId,
+} from '@cityvane/shared';
 import { faLayerGroup } from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import { t } from 'i18next';
 import type { ChipOption } from '../components/ChipSelector';
@@ -15,4 +19,14 @@ export function listCategoryOptions(): ChipOption<PlaceCategoryId | null>[] {
       iconColor: PLACE_CATEGORY_STYLES[id].tone,
     })),
   ];
+}
+
+/** Returns the icon and tone of the place's main category. The schema requires at least one. */
+export function getPlaceStyle({
+  categoryIds,
+}: Pick<
+  Place,
+  'categoryIds'
+>): (typeof PLACE_CATEGORY_STYLES)[PlaceCategoryId] {
+  return PLACE_CATEGORY_STYLES[categoryIds[0] ?? 'attraction'];
 }

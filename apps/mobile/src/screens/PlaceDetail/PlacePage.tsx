@@ -7,7 +7,7 @@ import {
   DetailBanner,
 } from '../../components/DetailBanner';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { PLACE_CATEGORY_STYLES } from '../../constants/place-category.constants';
+import { getPlaceStyle } from '../../utils/place-category.utils';
 import { ContactCard } from './ContactCard';
 import { HoursCard } from './HoursCard';
 import { CAROUSEL_HEIGHT, PhotoCarousel } from './PhotoCarousel';
@@ -46,7 +46,7 @@ export function PlacePage({
       {hasPhotos ? (
         <PhotoCarousel photos={place.photos} placeName={place.name} />
       ) : (
-        <DetailBanner {...PLACE_CATEGORY_STYLES[place.categoryIds[0]]} />
+        <DetailBanner {...getPlaceStyle(place)} />
       )}
       <PlaceHeader place={place} isCached={refetchError !== null} />
       {refetchError && (
