@@ -13,6 +13,7 @@ import {
   createPersistOptions,
   createQueryClient,
 } from '../services/query-client';
+import { discardDataWithoutSession } from '../store/session.thunks';
 import { createAppStore } from '../store/store';
 import { useAppStore } from '../store/store.hooks';
 import { persistStore, restoreStore } from '../store/store.persistence';
@@ -24,6 +25,7 @@ function RestoreGate({ children }: PropsWithChildren): ReactNode {
   const store = useAppStore();
   const isRestoringQueries = useIsRestoring();
   const [isStoreRestored, setStoreRestored] = useState(false);
+  const [isReady, setReady] = useState(false);
 
   useEffect(() => {
     restoreStore(store, dependencies).then(() => setStoreRestored(true));
@@ -38,7 +40,13 @@ function RestoreGate({ children }: PropsWithChildren): ReactNode {
     [isStoreRestored, store, dependencies],
   );
 
-  return isStoreRestored && !isRestoringQueries ? children : null;
+  useEffect(() => {
+    if (isStoreRestored && !isRestoringQueries) {
+      store.dispatch(discardDataWithoutSession()).then(() => setReady(true));
+    }
+  }, [isRestoringQueries, isStoreRestored, store]);
+
+  return isReady ? children : null;
 }
 
 /** Provides the Redux store and the query cache. */

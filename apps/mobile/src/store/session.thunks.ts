@@ -41,3 +41,16 @@ export function endSession(): AppThunk {
     ]);
   };
 }
+
+/** The keychain and the cache are separate stores, so an account's data can outlive its token. */
+export function discardDataWithoutSession(): AppThunk {
+  return async (dispatch, getState, { queryClient }) => {
+    if (
+      getState().session.token === null &&
+      queryClient.getQueryData(ACCOUNT_QUERY_KEY)
+    ) {
+      discardQueries(queryClient);
+      dispatch(resetSearch());
+    }
+  };
+}
