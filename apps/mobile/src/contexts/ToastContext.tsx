@@ -25,7 +25,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       return;
     }
     AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
+    const timer = setTimeout(
+      () => setContent(current => (current === content ? null : current)),
+      TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [content]);
 
