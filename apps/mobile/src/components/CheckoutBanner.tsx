@@ -1,4 +1,3 @@
-import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { ReactElement } from 'react';
@@ -6,7 +5,6 @@ import type { CheckoutNotice } from '../utils/subscription.utils';
 import { Banner } from './Banner';
 
 const ICONS = {
-  success: faCircleCheck,
   warning: faCircleInfo,
   danger: faTriangleExclamation,
 };

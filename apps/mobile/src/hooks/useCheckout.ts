@@ -9,14 +9,14 @@ import type { Billing } from '../types/dependency.types';
 import {
   createCheckoutErrorNotice,
   createCheckoutNotice,
-  getPaidStatus,
+  isPremiumOrPending,
   type CheckoutNotice,
   type CheckoutOutcome,
 } from '../utils/subscription.utils';
 import { useAccount } from './useAccount';
 import { useHasUnsentReceipt, useReceipts } from './useReceipts';
 
-/** Resolves to null if there is nothing to tell the user. */
+/** Resolves to null if the account's state says all that the user needs to know. */
 type CheckoutAction = (billing: Billing) => Promise<CheckoutOutcome | null>;
 
 export interface Checkout {
@@ -38,7 +38,7 @@ export function useCheckout(): Checkout {
   const { data: account } = useAccount();
   const { submitReceipt, submitUnsentReceipt } = useReceipts();
   const hasUnsentReceipt = useHasUnsentReceipt();
-  const isPending = account?.subscription.status === 'pending';
+  const isPaymentPending = account?.subscription.status === 'pending';
   const mutation = useMutation({
     // One scope runs the actions in sequence, even after the Paywall is closed and reopened.
     scope: { id: 'checkout' },
@@ -60,8 +60,9 @@ export function useCheckout(): Checkout {
     return (await submitUnsentReceipt()) ?? currentAccount;
   }
 
-  async function checkStatus(): Promise<CheckoutOutcome | null> {
-    return getPaidStatus(await syncAccount());
+  async function checkStatus(): Promise<null> {
+    await syncAccount();
+    return null;
   }
 
   async function purchasePlan(
@@ -70,9 +71,8 @@ export function useCheckout(): Checkout {
   ): Promise<CheckoutOutcome | null> {
     // The cached account does not show a purchase on another phone or an operator's grant.
     const currentAccount = await syncAccount();
-    const paidStatus = getPaidStatus(currentAccount);
-    if (paidStatus) {
-      return paidStatus;
+    if (isPremiumOrPending(currentAccount)) {
+      return null;
     }
     const result = await billing
       .purchase(planId)
@@ -81,13 +81,15 @@ export function useCheckout(): Checkout {
       return result;
     }
     dispatch(addUnsentReceipts({ [currentAccount.id]: result }));
-    return checkStatus();
+    await submitUnsentReceipt();
+    return null;
   }
 
-  async function restorePurchase(billing: Billing): Promise<CheckoutOutcome> {
-    const paidStatus = await checkStatus();
-    if (paidStatus === 'active') {
-      return paidStatus;
+  async function restorePurchase(
+    billing: Billing,
+  ): Promise<CheckoutOutcome | null> {
+    if ((await syncAccount()).isPremium) {
+      return null;
     }
     const result = await billing
       .restore()
@@ -95,7 +97,7 @@ export function useCheckout(): Checkout {
     if (result === null || result === 'storeUnreachable') {
       return result ?? 'nothingToRestore';
     }
-    return getPaidStatus(await submitReceipt(result)) ?? 'expired';
+    return isPremiumOrPending(await submitReceipt(result)) ? null : 'expired';
   }
 
   function getNotice(): CheckoutNotice | null {
@@ -105,18 +107,15 @@ export function useCheckout(): Checkout {
     if (mutation.error) {
       return createCheckoutErrorNotice(mutation.error);
     }
-    if (isPending) {
+    if (isPaymentPending) {
       return createCheckoutNotice('pending');
     }
-    const outcome = mutation.data;
-    const isOutdated =
-      outcome === 'pending' || (outcome === 'active') !== account?.isPremium;
-    return outcome && !isOutdated ? createCheckoutNotice(outcome) : null;
+    return mutation.data ? createCheckoutNotice(mutation.data) : null;
   }
 
   return {
     isBusy: mutation.isPending,
-    isAwaitingConfirmation: hasUnsentReceipt || isPending,
+    isAwaitingConfirmation: hasUnsentReceipt || isPaymentPending,
     notice: mutation.isPending ? null : getNotice(),
     purchasePlan: planId =>
       mutation.mutate(billing => purchasePlan(billing, planId)),

@@ -7,7 +7,6 @@ import { formatDate } from './time.utils';
 const MONTHS_PER_YEAR = 12;
 
 const NOTICE_TONES = {
-  active: 'success',
   pending: 'warning',
   unsent: 'warning',
   expired: 'warning',
@@ -43,12 +42,9 @@ export function createCheckoutErrorNotice(error: unknown): CheckoutNotice {
   }
 }
 
-/** Returns why `account` must not be charged, or null if it can subscribe. */
-export function getPaidStatus(account: Account): 'active' | 'pending' | null {
-  if (account.isPremium) {
-    return 'active';
-  }
-  return account.subscription.status === 'pending' ? 'pending' : null;
+/** True if `account` must not be charged. */
+export function isPremiumOrPending(account: Account): boolean {
+  return account.isPremium || account.subscription.status === 'pending';
 }
 
 /** False for Premium that an operator granted, which has nothing to cancel. */
