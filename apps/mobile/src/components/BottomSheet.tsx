@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SPACING } from '../constants/theme.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppModal, type AppModalProps } from './AppModal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 interface BottomSheetProps extends Omit<AppModalProps, 'variant'> {
   title: string;
-  /** Pinned below the scrolling children. */
+  /** Pinned below the scrolling children. With large text it scrolls too, or it could fill the sheet. */
   footer?: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <AppModal variant="sheet" {...modalProps}>
       <View style={styles.header}>
@@ -40,8 +42,11 @@ export function BottomSheet({
         contentContainerStyle={styles.content}
       >
         {children}
+        {footer && isLargeText && (
+          <View style={styles.scrollingFooter}>{footer}</View>
+        )}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && !isLargeText && <View style={styles.footer}>{footer}</View>}
     </AppModal>
   );
 }
@@ -59,6 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.gutter,
   },
+  scrollingFooter: { gap: SPACING.sm },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,

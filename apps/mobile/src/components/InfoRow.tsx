@@ -1,6 +1,6 @@
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_HEIGHTS, SPACING, type Tone } from '../constants/theme.constants';
 import { AppText } from './AppText';
@@ -13,8 +13,6 @@ interface InfoRowProps {
   tone?: Tone;
   text: string;
   caption?: string;
-  /** A badge after the texts, or below them when it does not fit. */
-  accessory?: ReactNode;
   onPress?(): void;
   /** "link" if `onPress` leaves the app. */
   role?: 'button' | 'link';
@@ -25,23 +23,19 @@ export function InfoRow({
   tone = 'accent',
   text,
   caption,
-  accessory,
   onPress,
   role = 'button',
 }: InfoRowProps): ReactElement {
   const content = (
     <>
       <IconTile icon={icon} tone={tone} size={36} />
-      <View style={styles.content}>
-        <View style={styles.texts}>
-          <AppText variant="label">{text}</AppText>
-          {caption !== undefined && (
-            <AppText variant="caption" color="textMuted">
-              {caption}
-            </AppText>
-          )}
-        </View>
-        {accessory}
+      <View style={styles.texts}>
+        <AppText variant="label">{text}</AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+        )}
       </View>
     </>
   );
@@ -77,13 +71,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_HEIGHTS.settingsRow,
     paddingVertical: SPACING.sm,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
-  texts: { flexShrink: 1 },
+  texts: { flex: 1 },
 });

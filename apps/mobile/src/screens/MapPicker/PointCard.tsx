@@ -56,6 +56,7 @@ export function PointCard({
           accessory={!isPremium && <PremiumBadge />}
           isBusy={isLoadingName}
           onPress={onExplore}
+          style={styles.exploreButton}
         />
         {isDenied ? (
           <LocationPrompt />
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
   // With large text the content scrolls, so that the card does not cover the map.
   card: { maxHeight: '60%', marginTop: 'auto', padding: 0 },
   content: { gap: SPACING.sm, padding: SPACING.gutter },
+  exploreButton: { flexWrap: 'wrap', alignContent: 'center' },
   names: { marginBottom: SPACING.xs },
 });

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { INPUT_TEXT_STYLE } from '../../components/TextField';
 import { SPACING } from '../../constants/theme.constants';
 import { createThemedStyles, useAppTheme } from '../../contexts/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 interface SearchBarProps {
   query: string;
@@ -28,6 +29,7 @@ export function SearchBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, colorScheme } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.bar}>
       <IconButton
@@ -39,7 +41,11 @@ export function SearchBar({
       <TextInput
         role="searchbox"
         aria-label={t('mapPicker.search.label')}
-        placeholder={t('mapPicker.search.placeholder')}
+        placeholder={t(
+          isLargeText
+            ? 'mapPicker.search.shortPlaceholder'
+            : 'mapPicker.search.placeholder',
+        )}
         placeholderTextColor={colors.textMuted}
         value={query}
         onChangeText={onChangeQuery}

@@ -6,10 +6,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconDefinition } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { RADII, SPACING } from '../../constants/theme.constants';
+import { FONTS, RADII, SPACING } from '../../constants/theme.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { getWebsiteLabel } from '../../utils/link.utils';
+
+/** A long credit at a larger scale would cover the photo and its arrows. */
+const MAX_CAPTION_SCALE = 1.4;
 
 export function PhotoCredit({
   credit,
@@ -49,7 +52,12 @@ export function PhotoCaption({
   const styles = useStyles();
   return (
     <View style={styles.caption}>
-      <AppText variant="badge" color="onScrim" style={styles.text}>
+      <AppText
+        variant="badge"
+        color="onScrim"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        style={styles.text}
+      >
         {text}
       </AppText>
       {icon && <Icon icon={icon} size={10} color="onScrim" />}
@@ -68,5 +76,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.input,
     backgroundColor: colors.scrim,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, fontFamily: FONTS.regular },
 }));

@@ -12,6 +12,7 @@ import { SPACING } from '../../constants/theme.constants';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useShowToast } from '../../contexts/ToastContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useSetPlaceSaved } from '../../hooks/useSavedPlaces';
 import { getDirectionsUrl, getWebMapUrl } from '../../utils/link.utils';
@@ -22,6 +23,7 @@ export function PlaceActions({ place }: { place: PlaceDetail }): ReactElement {
   const { system } = useDependencies();
   const { openSystemUrl } = useOpenUrl();
   const showToast = useShowToast();
+  const isLargeText = useIsLargeText();
   const mutation = useSetPlaceSaved();
   const isSaved = mutation.isPending
     ? mutation.variables.isSaved
@@ -48,7 +50,7 @@ export function PlaceActions({ place }: { place: PlaceDetail }): ReactElement {
         label={t('placeDetail.directions')}
         icon={faDiamondTurnRight}
         onPress={() => openSystemUrl(getDirectionsUrl(place, place.name))}
-        style={styles.directions}
+        style={isLargeText ? styles.fullWidth : styles.directions}
       />
       <IconButton
         icon={isSaved ? faBookmark : faBookmarkOutline}
@@ -70,6 +72,7 @@ export function PlaceActions({ place }: { place: PlaceDetail }): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  directions: { flexGrow: 8, maxWidth: '100%' },
+  directions: { flexGrow: 8 },
+  fullWidth: { width: '100%' },
   iconButton: { flexGrow: 1, backgroundColor: colors.accentTint },
 }));
