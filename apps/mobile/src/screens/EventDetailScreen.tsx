@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CacheBanner } from '../components/CacheBanner';
+import { DetailSkeleton } from '../components/DetailSkeleton';
 import { ErrorState } from '../components/ErrorState';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { isEventUnlistedError, useEvent } from '../hooks/useEvent';
 import type { RootScreenProps } from '../navigation/navigation.types';
 import { EventDetailContent } from './EventDetail/EventDetailContent';
-import { EventDetailSkeleton } from './EventDetail/EventDetailSkeleton';
 import { EventsUnlistedState } from './shared/EventsUnlistedState';
 
 export function EventDetailScreen({
@@ -36,7 +36,7 @@ export function EventDetailScreen({
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <EventDetailSkeleton />
+          <DetailSkeleton />
         )}
       </ScreenScrollView>
     );

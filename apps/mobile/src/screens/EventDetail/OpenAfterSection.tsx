@@ -8,7 +8,6 @@ import { HeadingRow } from '../../components/HeadingRow';
 import { PlaceRow } from '../../components/PlaceRow';
 import { PlaceRowSkeleton } from '../../components/PlaceRowSkeleton';
 import { RetryRow } from '../../components/RetryRow';
-import { SPACING } from '../../constants/theme.constants';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { usePlacesOpenAfterEvent } from '../../hooks/usePlacesOpenAfterEvent';
 import { formatEndTime } from '../../utils/event-time.utils';

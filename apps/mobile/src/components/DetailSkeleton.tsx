@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import {
-  DETAIL_BANNER_HEIGHT,
-  FULL_BLEED_STYLE,
-} from '../../components/DetailBanner';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { SPACING } from '../../constants/theme.constants';
+import { Card } from './Card';
+import { DETAIL_BANNER_HEIGHT, FULL_BLEED_STYLE } from './DetailBanner';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+import { SPACING } from '../constants/theme.constants';
 
-export function EventDetailSkeleton(): ReactElement {
+export function DetailSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.column}>
       <View style={FULL_BLEED_STYLE}>
