@@ -1,4 +1,5 @@
 import fastifyPlugin from 'fastify-plugin';
+import { requireUser } from '../services/access.service';
 import {
   authenticateToken,
   type AuthenticatedUser,
@@ -10,6 +11,11 @@ declare module 'fastify' {
     /** Null for an anonymous request. */
     user: AuthenticatedUser | null;
   }
+
+  interface FastifyContextConfig {
+    /** Makes every request anonymous, so that a revoked token cannot block the route. */
+    ignoresToken?: boolean;
+  }
 }
 
 export const authPlugin = fastifyPlugin<AppDependencies>(
@@ -18,11 +24,16 @@ export const authPlugin = fastifyPlugin<AppDependencies>(
     // preParsing follows the rate limiter's onRequest hook, so refused tokens count as requests.
     app.addHook('preParsing', async request => {
       const { authorization } = request.headers;
-      if (authorization !== undefined) {
+      const { config, url } = request.routeOptions;
+      if (authorization !== undefined && !config.ignoresToken) {
         request.user = await authenticateToken(
           dependencies,
           authorization.replace(/^Bearer +/i, ''),
         );
+      }
+      // A missing token is reported before an invalid body.
+      if (url === '/me' || url?.startsWith('/me/')) {
+        requireUser(request.user);
       }
     });
   },

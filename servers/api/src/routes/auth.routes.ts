@@ -9,8 +9,8 @@ import { Type } from '@sinclair/typebox';
 import { deleteSession } from '../db/repositories/session.repository';
 import { requireUser } from '../services/access.service';
 import { getAccount } from '../services/account.service';
+import { RequestLimitError } from '../services/sign-in-limit.service';
 import {
-  RequestLimitError,
   requestSignInCode,
   verifySignInCode,
 } from '../services/sign-in.service';
@@ -20,6 +20,7 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
   app.post(
     '/auth/request',
     {
+      config: { ignoresToken: true },
       schema: {
         summary: 'Mails a sign-in code, whether or not the account exists',
         body: CodeRequestBodySchema,
@@ -45,6 +46,7 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
   app.post(
     '/auth/verify',
     {
+      config: { ignoresToken: true },
       schema: {
         summary: 'Exchanges a sign-in code for a bearer token',
         body: CodeVerificationBodySchema,

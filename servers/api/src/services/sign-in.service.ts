@@ -1,17 +1,10 @@
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  SECOND_MS,
-  SIGN_IN_CODE_LENGTH,
-} from '@cityvane/shared';
+import { MINUTE_MS, SECOND_MS, SIGN_IN_CODE_LENGTH } from '@cityvane/shared';
 import { withTimeout } from 'es-toolkit';
 import { randomInt } from 'node:crypto';
 import { runInTransaction } from '../db/database';
 import {
   deleteExpiredSignInRows,
   deleteSignInRows,
-  incrementRequestCounter,
   recordCodeAttempt,
   replaceCode,
   type HashedCode,
@@ -25,58 +18,17 @@ import { ApiError } from '../utils/api-error';
 import { normalizeEmail } from '../utils/email.utils';
 import { createKeyedHash } from '../utils/keyed-hash.utils';
 import { createSession } from './session.service';
+import {
+  enforceRequestLimits,
+  listRequestLimits,
+  revertDailyCounts,
+} from './sign-in-limit.service';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
 /** Bounds the whole SMTP exchange, so that the phone has an answer within its 8 s. */
 const MAIL_TIMEOUT_MS = 7 * SECOND_MS;
-
-/** A request that one limit refuses does not count towards the limits after it. */
-const REQUEST_LIMITS = [
-  // Mobile carriers put many users behind one client address.
-  { name: 'hourly', subject: 'client', maxCount: 300, windowMs: HOUR_MS },
-  { name: 'burst', subject: 'email', maxCount: 5, windowMs: 15 * MINUTE_MS },
-  // With five attempts a code, this allows 100 guesses a day at one account.
-  { name: 'daily', subject: 'email', maxCount: 20, windowMs: DAY_MS },
-] as const;
-
-export class RequestLimitError extends ApiError {
-  readonly retryAfterSeconds: number;
-
-  constructor(retryAfterSeconds: number) {
-    super(
-      429,
-      'too_many_requests',
-      `Too many sign-in codes were requested; retry in ${retryAfterSeconds} seconds`,
-    );
-    this.retryAfterSeconds = retryAfterSeconds;
-  }
-}
-
-async function enforceRequestLimits(
-  { database, clock, config }: AppDependencies,
-  subjects: { client: string; email: string },
-): Promise<void> {
-  const now = clock.getCurrentTime();
-  for (const limit of REQUEST_LIMITS) {
-    const subjectHash = createKeyedHash(
-      config.AUTH_SECRET,
-      limit.subject,
-      subjects[limit.subject],
-    );
-    const counter = await incrementRequestCounter(
-      database,
-      subjectHash,
-      limit,
-      now,
-    );
-    if (counter.requestCount > limit.maxCount) {
-      const remainingMs = counter.expiresAt.getTime() - now.getTime();
-      throw new RequestLimitError(Math.ceil(remainingMs / SECOND_MS));
-    }
-  }
-}
 
 function hashCode(secret: string, email: string, code: string): HashedCode {
   return {
@@ -118,13 +70,19 @@ export async function requestSignInCode(
 ): Promise<void> {
   const { database, clock, config } = dependencies;
   const email = normalizeEmail(rawEmail);
-  await enforceRequestLimits(dependencies, { client: clientAddress, email });
+  const limits = listRequestLimits(config.AUTH_SECRET, email, clientAddress);
+  await enforceRequestLimits(dependencies, limits);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
   );
   // Mailing first keeps the previous code valid when a resend fails.
-  await mailCode(dependencies, email, code);
+  try {
+    await mailCode(dependencies, email, code);
+  } catch (error) {
+    await revertDailyCounts(dependencies, limits);
+    throw error;
+  }
   await replaceCode(
     database,
     hashCode(config.AUTH_SECRET, email, code),

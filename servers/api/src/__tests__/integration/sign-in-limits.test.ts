@@ -1,5 +1,6 @@
 import { countBy, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { createLogger } from '../../utils/logger.utils';
 import { createSignInApp } from '../helpers/account-requests';
 import { setUpDatabase } from '../helpers/test-database';
 
@@ -58,10 +59,40 @@ test('an address gets five codes in each window and twenty in a day', async () =
 
   for (const hour of range(11, 17)) {
     clock.setCurrentTime(`2027-02-03T${hour}:00:00Z`);
-    await countStatuses(7, () => requestCode(EMAIL));
+    await countStatuses(7, index => requestCode(EMAIL, `192.0.2.${index}`));
   }
 
   expect(mailer.sendMail).toHaveBeenCalledTimes(20);
+});
+
+test('one client cannot use up the daily codes of an address', async () => {
+  const { clock, requestCode } = await createSignInApp({ database });
+  for (const hour of range(11, 17)) {
+    clock.setCurrentTime(`2027-02-03T${hour}:00:00Z`);
+    await countStatuses(7, () => requestCode(EMAIL, '192.0.2.66'));
+  }
+
+  const response = await requestCode(EMAIL);
+
+  expect(response.statusCode).toBe(200);
+});
+
+test('a mail outage does not use up the daily codes of an address', async () => {
+  const logger = createLogger('silent');
+  const { clock, mailer, requestCode } = await createSignInApp({
+    database,
+    logger,
+  });
+  mailer.sendMail.mockRejectedValue(new Error('unavailable'));
+  for (const hour of range(12, 16)) {
+    await countStatuses(5, () => requestCode(EMAIL));
+    clock.setCurrentTime(`2027-02-03T${hour}:00:00Z`);
+  }
+  mailer.sendMail.mockResolvedValue();
+
+  const response = await requestCode(EMAIL);
+
+  expect(response.statusCode).toBe(200);
 });
 
 test("a sign-in resets the address's limits", async () => {

@@ -7,6 +7,13 @@ export interface HashedCode {
   codeHash: Buffer;
 }
 
+export interface RequestLimit {
+  subjectHash: Buffer;
+  name: string;
+  maxCount: number;
+  windowMs: number;
+}
+
 interface RequestCounter {
   requestCount: number;
   expiresAt: Date;
@@ -15,8 +22,7 @@ interface RequestCounter {
 /** Counts one request. Without a running window, it starts one that lasts `windowMs`. */
 export async function incrementRequestCounter(
   database: Queryable,
-  subjectHash: Buffer,
-  { name, windowMs }: { name: string; windowMs: number },
+  { subjectHash, name, windowMs }: RequestLimit,
   now: Date,
 ): Promise<RequestCounter> {
   const { rows } = await database.query<RequestCounter>(
@@ -30,6 +36,17 @@ export async function incrementRequestCounter(
   );
   invariant(rows[0], 'The upsert into sign_in_counters returned no row');
   return rows[0];
+}
+
+export async function decrementRequestCounter(
+  database: Queryable,
+  { subjectHash, name }: RequestLimit,
+): Promise<void> {
+  await database.query(
+    `UPDATE sign_in_counters SET request_count = request_count - 1
+     WHERE subject_hash = $1 AND limit_name = $2 AND request_count > 0`,
+    [subjectHash, name],
+  );
 }
 
 export async function replaceCode(
