@@ -9,6 +9,7 @@ import {
 
 /** One mailbox without a display name. The server trims it and ignores its case. */
 export const EmailSchema = Type.String({
+  description: 'an email address',
   maxLength: 254,
   pattern:
     "^\\s*[\\w.!#$%&'*+/=?^`{|}~-]+@[A-Za-z0-9-]+(\\.[A-Za-z0-9-]+)+\\s*$",
@@ -18,7 +19,10 @@ export const CodeRequestBodySchema = Type.Object({ email: EmailSchema });
 
 export const CodeVerificationBodySchema = Type.Object({
   email: EmailSchema,
-  code: Type.String({ pattern: `^[0-9]{${SIGN_IN_CODE_LENGTH}}$` }),
+  code: Type.String({
+    description: `${SIGN_IN_CODE_LENGTH} digits`,
+    pattern: `^[0-9]{${SIGN_IN_CODE_LENGTH}}$`,
+  }),
 });
 
 const UnitsSchema = StringEnum(['metric', 'imperial']);

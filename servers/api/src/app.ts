@@ -19,6 +19,7 @@ import { savedPlaceRoutes } from './routes/saved-place.routes';
 import { searchRoutes } from './routes/search.routes';
 import { subscriptionRoutes } from './routes/subscription.routes';
 import { topicRoutes } from './routes/topic.routes';
+import { unsubscribeRoutes } from './routes/unsubscribe.routes';
 import { weatherRoutes } from './routes/weather.routes';
 import type { AppDependencies } from './types/dependency.types';
 
@@ -37,6 +38,7 @@ const ROUTE_PLUGINS = [
   savedPlaceRoutes,
   ratingRoutes,
   topicRoutes,
+  unsubscribeRoutes,
 ];
 
 const MAX_BODY_BYTES = 16 * 1024;
@@ -67,7 +69,10 @@ export async function createApp(
 
   await app.register(errorPlugin);
   await app.register(validationPlugin);
-  await app.register(helmet);
+  // The default directive would break /docs and the unsubscribe form over plain HTTP.
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
   await app.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE_MS,

@@ -11,6 +11,13 @@ function toApiError(error: FastifyError): ApiError {
     return error;
   }
   const { statusCode = 500 } = error;
+  if (statusCode === 415) {
+    return new ApiError(
+      415,
+      'unsupported_media_type',
+      'Content-Type must be application/json',
+    );
+  }
   if (statusCode < 500) {
     return new ApiError(
       statusCode,
@@ -36,6 +43,9 @@ export function sendError(
   const { statusCode, code, message } = toApiError(error);
   if (statusCode >= 500 && !(error instanceof ApiError)) {
     request.log.error({ err: error }, 'request failed');
+  }
+  if (statusCode === 401) {
+    reply.header('www-authenticate', 'Bearer');
   }
   const body: ErrorResponse = { error: { code, message } };
   reply.code(statusCode).send(body);

@@ -5,8 +5,25 @@ import { createInvalidParameterError } from '../utils/api-error';
 
 type ValidationError = Pick<
   ErrorObject,
-  'keyword' | 'instancePath' | 'params' | 'message'
+  'keyword' | 'instancePath' | 'params' | 'message' | 'parentSchema'
 >;
+
+function describeRequirement(errors: ValidationError[]): string {
+  const allowedValues = errors
+    .filter(error => error.keyword === 'const')
+    .map(error => error.params.allowedValue);
+  if (allowedValues.length > 0) {
+    return `must be one of: ${allowedValues.join(', ')}`;
+  }
+  const { keyword, params, message, parentSchema } = errors[0] ?? {};
+  if (params?.format === 'date-time') {
+    return 'must be an ISO 8601 time such as 2027-02-03T18:00:00Z; in a URL, encode the + of an offset as %2B';
+  }
+  if (keyword === 'pattern' && parentSchema?.description) {
+    return `must be ${parentSchema.description}`;
+  }
+  return message ?? 'is invalid';
+}
 
 function createValidationError(
   errors: ValidationError[],
@@ -20,16 +37,9 @@ function createValidationError(
       'is required',
     );
   }
-  const allowedValues = errors
-    .filter(error => error.keyword === 'const')
-    .map(error => error.params.allowedValue);
-  const requirement =
-    allowedValues.length > 0
-      ? `must be one of: ${allowedValues.join(', ')}`
-      : firstError?.message;
   return createInvalidParameterError(
     parameterPath.join('.') || requestPart,
-    requirement ?? 'is invalid',
+    describeRequirement(errors),
   );
 }
 
@@ -39,9 +49,18 @@ export const validationPlugin = fastifyPlugin(async app => {
   const urlValidator = addFormats(
     new Ajv({ coerceTypes: true, strictNumbers: false }),
   );
-  const bodyValidator = addFormats(new Ajv());
+  const bodyValidator = addFormats(new Ajv({ verbose: true }));
   app.setValidatorCompiler(({ schema, httpPart }) =>
     (httpPart === 'body' ? bodyValidator : urlValidator).compile(schema),
   );
   app.setSchemaErrorFormatter(createValidationError);
+
+  // Many clients send a Content-Type with every request, and Fastify refuses one without a body.
+  app.addHook('onRequest', async ({ headers }) => {
+    const hasBody =
+      Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (!hasBody) {
+      delete headers['content-type'];
+    }
+  });
 });

@@ -7,7 +7,7 @@ export const healthRoutes: RoutePlugin = async (app, { database }) => {
   app.get(
     '/health',
     {
-      config: { rateLimit: false },
+      config: { rateLimit: false, ignoresToken: true },
       schema: {
         summary: 'Answers 200 when the database answers, else 503',
         response: { 200: DataResponse(Type.Object({ status: Type.String() })) },

@@ -7,7 +7,6 @@ import { findTopicPreference } from '../db/repositories/topic.repository';
 import { requireUser } from '../services/access.service';
 import { saveTopicPreference } from '../services/topic.service';
 import type { RoutePlugin } from '../types/route.types';
-import { unsubscribeRoutes } from './unsubscribe.routes';
 
 export const topicRoutes: RoutePlugin = async (app, dependencies) => {
   const { database } = dependencies;
@@ -43,6 +42,4 @@ export const topicRoutes: RoutePlugin = async (app, dependencies) => {
       return { data: await saveTopicPreference(database, user, request.body) };
     },
   );
-
-  await app.register(unsubscribeRoutes, dependencies);
 };

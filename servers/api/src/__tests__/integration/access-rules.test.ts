@@ -35,8 +35,12 @@ const USER_FACTORIES = {
   expired: () => insertPremiumUser(database, { current_period_end: TEST_TIME }),
 };
 
+function ignoreToken(status) {
+  return mapValues(USER_FACTORIES, () => status);
+}
+
 function allowEveryone(status) {
-  return { ...mapValues(USER_FACTORIES, () => status), refusedToken: 401 };
+  return { ...ignoreToken(status), refusedToken: 401 };
 }
 
 function allowAccounts(status) {
@@ -50,7 +54,7 @@ function allowPremium(status) {
 const PLANNED_TIME = { referenceTime: TEST_TIME };
 
 const ACCESS_RULES = [
-  ['GET /health', {}, allowEveryone(200)],
+  ['GET /health', {}, ignoreToken(200)],
   ['GET /cities', {}, allowEveryone(200)],
   ['GET /location', {}, allowEveryone(200)],
   ['GET /search', {}, allowEveryone(200)],
@@ -72,8 +76,12 @@ const ACCESS_RULES = [
   ['GET /events/{id}', {}, allowPremium(200)],
   ['GET /events/{id}/places-open-after', {}, allowPremium(200)],
   ['GET /guide', {}, allowPremium(200)],
-  // The last user's request is the sixth for one address, which exceeds its limit.
-  ['POST /auth/request', {}, { ...allowEveryone(200), expired: 429 }],
+  // The last two requests exceed the limit of five codes for one address.
+  [
+    'POST /auth/request',
+    {},
+    { ...ignoreToken(200), cancelled: 429, expired: 429 },
+  ],
   ['POST /auth/sign-out', {}, allowAccounts(204)],
   ['GET /me', {}, allowAccounts(200)],
   ['PATCH /me', {}, allowAccounts(200)],
@@ -93,7 +101,7 @@ const ACCESS_RULES = [
   ['GET /me/topics', {}, allowAccounts(200)],
   ['PUT /me/topics', {}, allowAccounts(200)],
   // No session replaces the code or the link's token, which are wrong in these requests.
-  ['POST /auth/verify', {}, allowEveryone(400)],
+  ['POST /auth/verify', {}, ignoreToken(400)],
   ['GET /unsubscribe/{token}', {}, allowEveryone(404)],
   ['POST /unsubscribe/{token}', {}, allowEveryone(404)],
 ];

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createLogger } from '../../utils/logger.utils';
+import { insertUser } from '../helpers/row-builders';
 import { createTestApp } from '../helpers/test-app';
 import { setUpDatabase } from '../helpers/test-database';
 
@@ -35,6 +36,63 @@ test('an unexpected error hides its message', async () => {
   expect(response.json()).toEqual({
     error: { code: 'internal_error', message: 'Internal server error' },
   });
+});
+
+test('a POST with a JSON content type and no body is accepted', async () => {
+  const app = await createTestApp({ database });
+  const { headers } = await insertUser(database);
+
+  const response = await app.inject({
+    method: 'POST',
+    url: '/auth/sign-out',
+    headers: { ...headers, 'content-type': 'application/json' },
+  });
+
+  expect(response.statusCode).toBe(204);
+});
+
+test.each([
+  ['application/json', '{"email":"ada"}', 'email must be an email address'],
+  [
+    'application/x-www-form-urlencoded',
+    'email=ada',
+    'Content-Type must be application/json',
+  ],
+])(
+  'the %s body %s is refused with "%s"',
+  async (contentType, body, expectedMessage) => {
+    const app = await createTestApp({ database });
+
+    const response = await app.inject({
+      method: 'POST',
+      url: '/auth/request',
+      headers: { 'content-type': contentType },
+      body,
+    });
+
+    expect(response.json().error.message).toBe(expectedMessage);
+  },
+);
+
+test('an account endpoint reports a missing token before an invalid body', async () => {
+  const app = await createTestApp({ database });
+
+  const response = await app.inject({ method: 'PATCH', url: '/me', body: {} });
+
+  expect(response).toMatchObject({
+    statusCode: 401,
+    headers: { 'www-authenticate': 'Bearer' },
+  });
+});
+
+test('the OpenAPI viewer may load its files over plain HTTP', async () => {
+  const app = await createTestApp({ database });
+
+  const response = await app.inject('/docs');
+
+  expect(response.headers['content-security-policy']).not.toContain(
+    'upgrade-insecure-requests',
+  );
 });
 
 test('requests with a refused token count towards the rate limit', async () => {
