@@ -2,7 +2,7 @@ import type { Account } from '@cityvane/shared';
 import { refreshPlaceAggregates } from '../db/repositories/place-aggregate.repository';
 import {
   listRatedPlaceIds,
-  lockPlaces,
+  lockPlaceRows,
 } from '../db/repositories/rating.repository';
 import { deleteSignInRows } from '../db/repositories/sign-in.repository';
 import { deleteUser, findAccount } from '../db/repositories/user.repository';
@@ -54,7 +54,7 @@ export async function deleteAccount(
   );
   await runInUserTransaction(database, userId, async transaction => {
     const ratedPlaceIds = await listRatedPlaceIds(transaction, userId);
-    await lockPlaces(transaction, ratedPlaceIds);
+    await lockPlaceRows(transaction, ratedPlaceIds);
     await deleteUser(transaction, userId, clock.getCurrentTime());
     await refreshPlaceAggregates(transaction, ratedPlaceIds);
   });

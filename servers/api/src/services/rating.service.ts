@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 import { refreshPlaceAggregates } from '../db/repositories/place-aggregate.repository';
 import {
   deleteRating,
-  lockPlaces,
+  lockPlaceRows,
   upsertRating,
 } from '../db/repositories/rating.repository';
 import { createPlaceNotFoundError } from '../utils/place-error';
@@ -15,7 +15,7 @@ export function ratePlace(
   rating: number,
 ): Promise<void> {
   return runInUserTransaction(database, userId, async transaction => {
-    const listedCount = await lockPlaces(transaction, [placeId]);
+    const listedCount = await lockPlaceRows(transaction, [placeId]);
     if (listedCount === 0) {
       throw createPlaceNotFoundError();
     }
@@ -30,7 +30,7 @@ export function removeRating(
   placeId: string,
 ): Promise<void> {
   return runInUserTransaction(database, userId, async transaction => {
-    await lockPlaces(transaction, [placeId]);
+    await lockPlaceRows(transaction, [placeId]);
     await deleteRating(transaction, userId, placeId);
     await refreshPlaceAggregates(transaction, [placeId]);
   });

@@ -5,7 +5,7 @@ import type { Queryable } from '../database';
  * Locks the listed places among `placeIds` and returns their count. Without the lock, concurrent
  * transactions would each compute a mean that lacks the other's rating.
  */
-export async function lockPlaces(
+export async function lockPlaceRows(
   transaction: PoolClient,
   placeIds: string[],
 ): Promise<number> {
