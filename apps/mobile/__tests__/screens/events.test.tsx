@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as eventTimeUtils from '../../src/utils/event-time.utils';
 import { getCardTitles, renderEvents } from '../helpers/events';
 import { createErrorResponse, createPageResponse } from '../helpers/mock-api';
@@ -56,8 +56,10 @@ test('cards are grouped by day, with multi-day events last', async () => {
   });
 
   expect(
-    screen.getAllByRole('heading').map(heading => heading.props.children),
-  ).toEqual(['Events', 'Today', 'Fri 5 Feb', 'Ongoing']);
+    within(screen.getByTestId('event-list'))
+      .getAllByRole('heading')
+      .map(heading => heading.props.children),
+  ).toEqual(['Today', 'Fri 5 Feb', 'Ongoing']);
 });
 
 test("a running exhibition's date tile shows its last day", async () => {
