@@ -22,8 +22,8 @@ export interface EventVenue {
   coordinates: Coordinates | null;
 }
 
-/** One occurrence as a parser reads it. Every text is plain text. */
-export interface FeedEvent extends EventTimes, EventVenue {
+/** What the occurrences of an event share. Every text is plain text. */
+export interface EventDetails extends EventVenue {
   title: string;
   description: string;
   categoryNames: string[];
@@ -31,9 +31,13 @@ export interface FeedEvent extends EventTimes, EventVenue {
   url: string | null;
 }
 
+/** One occurrence as a parser reads it. */
+export type FeedEvent = EventDetails & EventTimes;
+
 export interface EventFeed {
   events: FeedEvent[];
   skippedRecords: SkippedRecord[];
+  ignoredColumns?: string[];
 }
 
 /** A row of `source_events`. */

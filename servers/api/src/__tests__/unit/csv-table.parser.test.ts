@@ -40,6 +40,11 @@ describe('parseCsvTable', () => {
     ]);
   });
 
+  test('names the unknown columns as the file spells them', () => {
+    const table = parseCsvTable('Place ID,Ratings,,My note\n', COLUMNS);
+    expect(table.ignoredColumns).toEqual(['Ratings', 'My note']);
+  });
+
   test('numbers each row by its first line in the file', () => {
     const { rows } = parseCsvTable(
       'Title\nplaceId,note\r\na,"x\r\ny"\r\n\r\nb,\r\n',
@@ -51,6 +56,7 @@ describe('parseCsvTable', () => {
   test('skips a row that has more cells than the header', () => {
     expect(parseCsvTable('placeId,rating\nnode/1,8,5\n', COLUMNS)).toEqual({
       rows: [],
+      ignoredColumns: [],
       skippedRecords: [
         { reason: expect.stringContaining('more cells'), label: 'line 2' },
       ],

@@ -274,3 +274,14 @@ test('LOCATION splits into a venue name and an address', () => {
 test('X-COST is the price', () => {
   expect(parseEvent('X-COST:12\\,50 €').priceText).toBe('12,50 €');
 });
+
+test('EXRULE removes the occurrences that it matches', () => {
+  expect(
+    listStarts(
+      createVevent(
+        'RRULE:FREQ=DAILY;COUNT=4',
+        'EXRULE:FREQ=WEEKLY;BYDAY=SA,SU',
+      ),
+    ),
+  ).toEqual(['03-05T19', '03-08T19']);
+});

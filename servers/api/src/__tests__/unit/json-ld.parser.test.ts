@@ -1,10 +1,11 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseJsonLdEvents } from '../../parsers/events/json-ld.parser';
 
 const EVENT = { '@type': 'Event', name: 'Gala', startDate: '2027-03-05T19:00' };
+const RANGE = { from: new Date('2027-03-01'), to: new Date('2027-06-01') };
 
 function parseDocument(document) {
-  return parseJsonLdEvents(JSON.stringify(document), 'Europe/Vienna');
+  return parseJsonLdEvents(JSON.stringify(document), 'Europe/Vienna', RANGE);
 }
 
 function parseEvent(properties) {
@@ -133,9 +134,75 @@ test('an empty list is a feed without events', () => {
 });
 
 test.each([
-  ['truncated or not JSON', '[{"@type":"Event","name":"Ga'],
+  ['truncated or not valid JSON', '[{"@type":"Event","name":"Ga'],
   ['no object whose @type is a schema.org Event', '{"error":"rate limited"}'],
   ['nested deeper than 50 levels', '['.repeat(100) + ']'.repeat(100)],
 ])('a document is refused with "%s"', (message, text) => {
-  expect(() => parseJsonLdEvents(text, 'UTC')).toThrow(message);
+  expect(() => parseJsonLdEvents(text, 'UTC', RANGE)).toThrow(message);
+});
+
+describe('eventSchedule', () => {
+  /** 5 March 2027 is a Friday. */
+  function parseSchedule(schedule) {
+    return parseDocument({
+      ...EVENT,
+      startDate: '2027-03-05',
+      endDate: '2027-04-02',
+      eventSchedule: { startTime: '19:00', ...schedule },
+    });
+  }
+
+  test.each([
+    [{ repeatFrequency: 'P2W' }, ['03-05T18', '03-19T18', '04-02T17']],
+    [
+      { repeatFrequency: 'P4W', startTime: '19:00:00+01:00' },
+      ['03-05T18', '04-02T17'],
+    ],
+    [{ repeatFrequency: 'Daily', repeatCount: 2 }, ['03-05T18', '03-06T18']],
+    [
+      { byDay: ['https://schema.org/Sunday', 'Monday'], endDate: '2027-03-14' },
+      ['03-07T18', '03-08T18', '03-14T18'],
+    ],
+    [{ repeatFrequency: 'P1M', byMonthDay: [1, 15] }, ['03-15T18', '04-01T17']],
+    [{ repeatFrequency: 'P1M', byDay: 'Monday', byMonthWeek: 2 }, ['03-08T18']],
+    [
+      { repeatFrequency: 'P2W', exceptDate: '2027-03-19' },
+      ['03-05T18', '04-02T17'],
+    ],
+    [{ repeatFrequency: 'P1Y', scheduleTimezone: 'Asia/Tokyo' }, ['03-05T10']],
+    [{ startDate: '2027-03-20' }, ['03-20T18']],
+  ])('%j gives the UTC starts %j', (schedule, expected) => {
+    const { events } = parseSchedule(schedule);
+
+    expect(
+      events.map(event => event.startsAt.toISOString().slice(5, 13)),
+    ).toEqual(expected);
+  });
+
+  test.each([
+    [{ repeatFrequency: 'P1W', endTime: '21:00' }, '2027-03-05T20:00Z'],
+    [{ repeatFrequency: 'P1W', endTime: '21:00:00Z' }, '2027-03-05T21:00Z'],
+    [{ repeatFrequency: 'P1W', endTime: '02:00' }, '2027-03-06T01:00Z'],
+    [{ startDate: '2027-03-20', endTime: '21:00' }, '2027-03-20T20:00Z'],
+    [
+      { startDate: '2027-03-20', endDate: '2027-03-22', endTime: '21:00' },
+      '2027-03-22T20:00Z',
+    ],
+  ])('%j first ends at %s', (schedule, expected) => {
+    expect(parseSchedule(schedule).events[0].endsAt).toEqual(
+      new Date(expected),
+    );
+  });
+
+  test.each([
+    [{ repeatFrequency: 'now and then' }, 'no valid repeatFrequency'],
+    [{ byMonthDay: 1 }, 'no valid repeatFrequency'],
+    [{ byDay: 'PublicHolidays' }, 'an invalid day or month'],
+    [{ scheduleTimezone: 'Vienna' }, 'not an IANA timezone'],
+    [{ byDay: 'Monday', endDate: '2027-03-06' }, 'no upcoming occurrence'],
+  ])('%j is skipped with "%s"', (schedule, reason) => {
+    expect(parseSchedule(schedule).skippedRecords).toEqual([
+      { reason: expect.stringContaining(reason), label: 'Gala' },
+    ]);
+  });
 });

@@ -15,6 +15,8 @@ interface CsvTable<Column extends string> {
   rows: CsvRow<Column>[];
   /** Rows whose cells cannot be assigned to the columns. */
   skippedRecords: SkippedRecord[];
+  /** The header's unknown names, as the file spells them. */
+  ignoredColumns: string[];
 }
 
 interface CsvColumns<Column extends string> {
@@ -25,7 +27,7 @@ interface CsvColumns<Column extends string> {
 interface CsvHeader {
   lineNumber: number;
   delimiter: string;
-  columnKeys: string[];
+  columnNames: string[];
 }
 
 interface CsvRecord {
@@ -38,6 +40,10 @@ function toColumnKey(columnName: string): string {
   return columnName.toLowerCase().replace(/[\s_-]/g, '');
 }
 
+function isColumn(columnName: string, column: string): boolean {
+  return toColumnKey(columnName) === toColumnKey(column);
+}
+
 function parseHeaderCandidates(lines: string[]): CsvHeader[] {
   const declaredDelimiter = /^\s*"?sep=(.)/i.exec(lines[0] ?? '')?.[1];
   const delimiters = declaredDelimiter ? [declaredDelimiter] : DELIMITERS;
@@ -45,8 +51,8 @@ function parseHeaderCandidates(lines: string[]): CsvHeader[] {
     delimiters.map(delimiter => {
       // A title line, or a line read with the wrong delimiter, need not be valid CSV.
       const [, records] = attempt(() => parseRecords(line, delimiter));
-      const columnKeys = records?.[0]?.cells.map(toColumnKey) ?? [];
-      return { lineNumber: lineIndex + 1, delimiter, columnKeys };
+      const columnNames = records?.[0]?.cells ?? [];
+      return { lineNumber: lineIndex + 1, delimiter, columnNames };
     }),
   );
 }
@@ -58,7 +64,7 @@ function findHeader(
 ): CsvHeader {
   const columns = [...requiredColumns, ...optionalColumns];
   const countOccurrences = (header: CsvHeader, column: string): number =>
-    header.columnKeys.filter(key => key === toColumnKey(column)).length;
+    header.columnNames.filter(name => isColumn(name, column)).length;
   const header = maxBy(
     parseHeaderCandidates(lines),
     candidate =>
@@ -69,7 +75,7 @@ function findHeader(
   );
   if (!header || missingColumns.length > 0) {
     throw new Error(
-      `the CSV header lacks the column ${missingColumns.join(', ')}; the columns are ${columns.join(', ')}`,
+      `the CSV header lacks the column ${missingColumns.join(', ')}; the known columns are ${columns.join(', ')}`,
     );
   }
   const repeatedColumn = columns.find(
@@ -126,26 +132,35 @@ function assertNotTruncated(
   }
 }
 
-/** Reads a table as spreadsheets save it. Unknown columns, title rows and empty rows are ignored. */
+/** Reads a table as spreadsheets save it. Title rows and empty rows are ignored. */
 export function parseCsvTable<Column extends string>(
   text: string,
   { requiredColumns, optionalColumns = [] }: CsvColumns<Column>,
 ): CsvTable<Column> {
   const lines = text.replace(/^\uFEFF/, '').split(/\r*\n|\r/);
-  const { lineNumber, delimiter, columnKeys } = findHeader(lines, {
+  const { lineNumber, delimiter, columnNames } = findHeader(lines, {
     requiredColumns,
     optionalColumns,
   });
   const body = lines.slice(lineNumber).join('\n');
   const records = parseRecords(body, delimiter, lineNumber);
-  assertNotTruncated(text, records, columnKeys.length);
+  assertNotTruncated(text, records, columnNames.length);
 
-  const columnIndexes = [...requiredColumns, ...optionalColumns].map(
-    column => [column, columnKeys.indexOf(toColumnKey(column))] as const,
+  const columns = [...requiredColumns, ...optionalColumns];
+  const columnIndexes = columns.map(
+    column =>
+      [column, columnNames.findIndex(name => isColumn(name, column))] as const,
   );
-  const table: CsvTable<Column> = { rows: [], skippedRecords: [] };
+  const ignoredColumns = columnNames.filter(
+    name => name !== '' && !columns.some(column => isColumn(name, column)),
+  );
+  const table: CsvTable<Column> = {
+    rows: [],
+    skippedRecords: [],
+    ignoredColumns,
+  };
   for (const record of records) {
-    if (record.cells.slice(columnKeys.length).some(cell => cell !== '')) {
+    if (record.cells.slice(columnNames.length).some(cell => cell !== '')) {
       table.skippedRecords.push({
         reason: `more cells than the header has columns; quote cells that contain ${JSON.stringify(delimiter)}`,
         label: `line ${record.lineNumber}`,

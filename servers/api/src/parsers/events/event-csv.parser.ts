@@ -1,15 +1,20 @@
 import type { Coordinates } from '@cityvane/shared';
 import { mapValues, pick } from 'es-toolkit';
-import type { EventFeed, EventTimes, FeedEvent } from '../../types/event.types';
+import type {
+  EventDetails,
+  EventFeed,
+  EventTimes,
+} from '../../types/event.types';
 import { parseCsvTable, type CsvRow } from '../csv/csv-table.parser';
 import { addOccurrences } from './event-feed';
 import { parsePriceField } from './event-price';
 import { parseWebUrl, toPlainLine, toPlainText } from './event-text';
-import { toInclusiveTimes, type ZonedTime } from './event-time';
+import { toInclusiveTimes } from './event-time';
 import { parseCoordinates, parseVenue } from './event-venue';
 import {
   inferDateOrder,
   isAmbiguousDate,
+  parseEndTimeOfDay,
   parseTimeField,
   type DateOrder,
 } from './time-field';
@@ -58,27 +63,6 @@ function getDateOrder(rows: EventRow[]): DateOrder | null {
   return dateOrder;
 }
 
-/** An end without a date is the first such time of day from the start on. */
-function parseEndTimeOfDay(
-  text: string,
-  start: ZonedTime,
-  timezone: string,
-): ZonedTime | null {
-  const end = parseTimeField(
-    'endsAt',
-    `${start.localTime.format('YYYY-MM-DD')} ${text}`,
-    timezone,
-  );
-  const dayCount = end?.localTime.isBefore(start.localTime) ? 1 : 0;
-  return (
-    end && {
-      ...start,
-      isDate: false,
-      localTime: end.localTime.add(dayCount, 'day'),
-    }
-  );
-}
-
 function getRowTimes(
   { values }: EventRow,
   timezone: string,
@@ -94,7 +78,7 @@ function getRowTimes(
     throw new Error('no startsAt');
   }
   const end = TIME_OF_DAY_PATTERN.test(values.endsAt)
-    ? parseEndTimeOfDay(values.endsAt, start, timezone)
+    ? parseEndTimeOfDay('endsAt', values.endsAt, start, timezone)
     : parseTimeField('endsAt', values.endsAt, timezone, dateOrder);
   return toInclusiveTimes(start, end);
 }
@@ -107,7 +91,7 @@ function getRowCoordinates({ values }: EventRow): Coordinates | null {
   return coordinates;
 }
 
-function getRowDetails(row: EventRow): Omit<FeedEvent, keyof EventTimes> {
+function getRowDetails(row: EventRow): EventDetails {
   const { title, description, venue, address, category, price, url } =
     row.values;
   return {
@@ -126,7 +110,11 @@ export function parseCsvEvents(text: string, timezone: string): EventFeed {
   const table = parseCsvTable(text, COLUMNS);
   const rows = table.rows.map(normalizeDigits);
   const dateOrder = getDateOrder(rows);
-  const feed: EventFeed = { events: [], skippedRecords: table.skippedRecords };
+  const feed: EventFeed = {
+    events: [],
+    skippedRecords: table.skippedRecords,
+    ignoredColumns: table.ignoredColumns,
+  };
   for (const row of rows) {
     addOccurrences(feed, `line ${row.lineNumber}`, () => [
       { ...getRowDetails(row), ...getRowTimes(row, timezone, dateOrder) },

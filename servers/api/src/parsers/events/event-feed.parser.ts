@@ -38,7 +38,7 @@ export async function parseEventFeed(
     case 'ics':
       return parseICalendar(unfoldedText, city.timezone, range);
     case 'jsonld':
-      return parseJsonLdEvents(await readText(), city.timezone);
+      return parseJsonLdEvents(await readText(), city.timezone, range);
     case 'csv':
       return parseCsvEvents(await readText(), city.timezone);
     default:

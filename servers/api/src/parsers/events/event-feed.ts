@@ -8,6 +8,7 @@ export const UNLISTED_REASONS = {
   cancelled: 'cancelled or postponed',
   closure: 'a closure notice, not an event',
   ended: 'already ended',
+  noOccurrence: 'eventSchedule has no upcoming occurrence',
   online: 'online only',
   private: 'marked private',
   superseded: 'superseded by a later revision with the same UID',

@@ -69,6 +69,10 @@ export function getInstant(time: ZonedTime, dayCount = 0): Date {
   return time.convertToInstant(time.localTime.add(dayCount, 'day'));
 }
 
+export function getInstantMs(time: ZonedTime): number {
+  return getInstant(time).getTime();
+}
+
 /** For JSON-LD and CSV, where an end without a time is the event's last day. */
 export function toInclusiveTimes(
   start: ZonedTime,

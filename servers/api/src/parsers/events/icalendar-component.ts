@@ -46,10 +46,13 @@ export function getText(component: ICAL.Component, name: string): string {
   return getTexts(component, name)[0]?.trim() ?? '';
 }
 
-export function getRules(component: ICAL.Component): ICAL.Recur[] {
+export function getRules(
+  component: ICAL.Component,
+  name: 'rrule' | 'exrule',
+): ICAL.Recur[] {
   return (
     component
-      .getAllProperties('rrule')
+      .getAllProperties(name)
       .map(property => property.getFirstValue())
       .filter(value => value instanceof ICAL.Recur)
       // Some generators write an empty RRULE for an event that does not recur.

@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@cityvane/shared';
 import { attempt } from 'es-toolkit';
 import ICAL from 'ical.js';
-import type { EventTimes, FeedEvent } from '../../types/event.types';
+import type { EventDetails } from '../../types/event.types';
 import { parseCoordinates, parseVenue } from './event-venue';
 import { parsePriceField } from './event-price';
 import { parseWebUrl, toPlainLine, toPlainText } from './event-text';
-import { getInstant, type ZonedTime } from './event-time';
+import { getInstantMs, type ZonedTime } from './event-time';
 import {
   getRules,
   getText,
@@ -29,13 +29,14 @@ export interface Period {
 
 /** One VEVENT: a single event, a series, or an override of one of a series' occurrences. */
 export interface CalendarEvent extends Period {
-  details: Omit<FeedEvent, keyof EventTimes>;
+  details: EventDetails;
   uid: string;
   sequence: number;
   modifiedAtMs: number;
   isCancelled: boolean;
   isPrivate: boolean;
   rules: ICAL.Recur[];
+  exclusionRules: ICAL.Recur[];
   addedPeriods: Period[];
   excludedStarts: ZonedTime[];
   recurrenceId: ZonedTime | null;
@@ -63,7 +64,7 @@ function measureDuration(start: ZonedTime, end: ZonedTime): Duration {
     );
     return { dayCount: dayCount || 1, exactMs: 0 };
   }
-  const exactMs = getInstant(end).getTime() - getInstant(start).getTime();
+  const exactMs = getInstantMs(end) - getInstantMs(start);
   return { dayCount: 0, exactMs };
 }
 
@@ -104,7 +105,7 @@ function parseAddedPeriod(
   return { ...firstPeriod, start: { ...firstPeriod.start, localTime } };
 }
 
-function getDetails(component: ICAL.Component): CalendarEvent['details'] {
+function getDetails(component: ICAL.Component): EventDetails {
   // ical.js reads "48,2" as 48 and other text as 0, so a whole number is not a real coordinate.
   const [lat = '', lng = ''] = getTexts(component, 'geo').filter(text =>
     text.includes('.'),
@@ -145,7 +146,8 @@ export function parseCalendarEvent(
     modifiedAtMs: Date.parse(modifiedAt) || 0,
     isCancelled: /^cancell?ed$/i.test(getText(component, 'status')),
     isPrivate: /^(private|confidential)$/i.test(getText(component, 'class')),
-    rules: getRules(component),
+    rules: getRules(component, 'rrule'),
+    exclusionRules: getRules(component, 'exrule'),
     addedPeriods: component
       .getAllProperties('rdate')
       .flatMap(property =>

@@ -1,42 +1,26 @@
 import { DAY_MS } from '@cityvane/shared';
 import { maxBy, uniqBy } from 'es-toolkit';
 import type { FeedEvent, TimeRange } from '../../types/event.types';
-import { getInstant, type ZonedTime } from './event-time';
+import { getInstant, getInstantMs, type ZonedTime } from './event-time';
 import type { CalendarEvent, Period } from './icalendar-event';
-import { expandRule } from './recurrence';
+import { createStartMatcher, expandRule } from './recurrence';
 
-function getInstantMs(time: ZonedTime): number {
-  return getInstant(time).getTime();
-}
+type Override = CalendarEvent & { recurrenceId: ZonedTime };
 
-function getEpochDay(time: ZonedTime): number {
-  return Math.floor(time.localTime.valueOf() / DAY_MS);
-}
-
-/**
- * Returns a test of whether a start is one of `times`. If either is a date, their dates are
- * compared: Exchange refers to all-day occurrences by date-time, and others do the reverse.
- */
-function createStartMatcher(times: ZonedTime[]): (start: ZonedTime) => boolean {
-  const instants = new Set(times.map(getInstantMs));
-  const days = new Set(times.map(getEpochDay));
-  const wholeDays = new Set(times.filter(time => time.isDate).map(getEpochDay));
-  return start =>
-    start.isDate
-      ? days.has(getEpochDay(start))
-      : wholeDays.has(getEpochDay(start)) || instants.has(getInstantMs(start));
-}
-
-function listPeriods(event: CalendarEvent, range: TimeRange): Period[] {
-  const { start, duration } = event;
-  // Occurrences that began earlier can still be running. The extra day covers the UTC offset.
+/** Occurrences that began before `range` can still be running. The extra day covers the UTC offset. */
+function getStartRange({ duration }: Period, range: TimeRange): TimeRange {
   const lookbackMs = (duration.dayCount + 1) * DAY_MS + duration.exactMs;
-  const from = new Date(range.from.getTime() - lookbackMs);
+  return { ...range, from: new Date(range.from.getTime() - lookbackMs) };
+}
+
+function listPeriods(event: CalendarEvent, startRange: TimeRange): Period[] {
+  const { start, duration } = event;
   const ruleStarts = event.rules.flatMap(rule =>
-    expandRule(rule, start, { ...range, from }),
+    expandRule(rule, start, startRange),
   );
   // DTSTART counts even if no rule matches it, but a running series must not be reported as ended.
-  const hasOldStart = ruleStarts.length > 0 && getInstant(start) < from;
+  const hasOldStart =
+    ruleStarts.length > 0 && getInstant(start) < startRange.from;
   const starts = hasOldStart ? ruleStarts : [start, ...ruleStarts];
   const periods = starts.map(time => ({
     start: time,
@@ -70,8 +54,6 @@ function applyFutureOverride(
   };
 }
 
-type Override = CalendarEvent & { recurrenceId: ZonedTime };
-
 export function isOverride(event: CalendarEvent): event is Override {
   return event.recurrenceId !== null;
 }
@@ -91,20 +73,24 @@ export function toFeedEvent({
   };
 }
 
-/** Returns the occurrences of `event`, except those that EXDATE removes or `overrides` replace. */
+/** Returns the occurrences of `event`, except those that EXDATE or EXRULE removes or `overrides` replace. */
 export function expandSeries(
   event: CalendarEvent,
   overrides: Override[],
   range: TimeRange,
 ): FeedEvent[] {
+  const startRange = getStartRange(event, range);
   const isRemoved = createStartMatcher([
     ...event.excludedStarts,
+    ...event.exclusionRules.flatMap(rule =>
+      expandRule(rule, event.start, startRange),
+    ),
     ...overrides.map(override => override.recurrenceId),
   ]);
   const futureOverrides = overrides.filter(
     override => override.overridesFuture,
   );
-  return listPeriods(event, range)
+  return listPeriods(event, startRange)
     .filter(period => !isRemoved(period.start))
     .map(period =>
       applyFutureOverride({ ...event, ...period }, futureOverrides),

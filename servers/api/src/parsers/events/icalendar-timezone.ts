@@ -57,7 +57,9 @@ function listTransitions(
   const onsets = getTimes(observance, 'dtstart', zones).flatMap(start => [
     start,
     ...getTimes(observance, 'rdate', zones),
-    ...getRules(observance).flatMap(rule => expandRule(rule, start, range)),
+    ...getRules(observance, 'rrule').flatMap(rule =>
+      expandRule(rule, start, range),
+    ),
   ]);
   // RFC 5545 gives a local time that the transition skips the offset before it.
   const gapMs = Math.max(0, offsetAfter - offsetBefore) * MINUTE_MS;

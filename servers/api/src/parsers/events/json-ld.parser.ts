@@ -1,14 +1,14 @@
-import { attempt, isPlainObject, uniq } from 'es-toolkit';
+import { isPlainObject, uniq } from 'es-toolkit';
 import type {
+  EventDetails,
   EventFeed,
-  EventTimes,
   EventVenue,
   FeedEvent,
+  TimeRange,
 } from '../../types/event.types';
-import { getErrorMessage } from '../../utils/error.utils';
+import { parseJson } from '../json.parser';
 import { addOccurrences, UNLISTED_REASONS } from './event-feed';
 import { parseWebUrl, toPlainLine, toPlainText } from './event-text';
-import { toInclusiveTimes } from './event-time';
 import { parseCoordinates, parseVenue } from './event-venue';
 import {
   flattenGraph,
@@ -19,7 +19,7 @@ import {
   type JsonLdNode,
 } from './json-ld-graph';
 import { getOfferPriceText } from './json-ld-price';
-import { parseTimeField } from './time-field';
+import { listEventTimes } from './json-ld-schedule';
 
 /** schema.org's Event and its subtypes. */
 const EVENT_TYPE_PATTERN =
@@ -85,26 +85,11 @@ function getVenue(event: JsonLdNode): EventVenue {
   };
 }
 
-function getEventTimes(event: JsonLdNode, timezone: string): EventTimes {
-  const start = parseTimeField(
-    'startDate',
-    getLiteral(event.startDate),
-    timezone,
-  );
-  const end = parseTimeField('endDate', getLiteral(event.endDate), timezone);
-  if (!start) {
-    throw new Error('no startDate');
-  }
-  return toInclusiveTimes(start, end);
-}
-
-function parseEvent(event: JsonLdNode, timezone: string): FeedEvent {
-  assertListed(event);
+function getDetails(event: JsonLdNode): EventDetails {
   const urls = [event.url, ...getNodes(event.offers).map(offer => offer.url)];
   return {
     title: toPlainLine(getLiteral(event.name)),
     description: toPlainText(getLiteral(event.description)),
-    ...getEventTimes(event, timezone),
     ...getVenue(event),
     categoryNames: [
       ...getTerms(event['@type']).map(type => type.replace(/Event$/, '')),
@@ -117,6 +102,20 @@ function parseEvent(event: JsonLdNode, timezone: string): FeedEvent {
   };
 }
 
+function listOccurrences(
+  event: JsonLdNode,
+  timezone: string,
+  range: TimeRange,
+): FeedEvent[] {
+  assertListed(event);
+  const eventTimes = listEventTimes(event, timezone, range);
+  if (eventTimes.length === 0) {
+    throw new Error(UNLISTED_REASONS.noOccurrence);
+  }
+  const details = getDetails(event);
+  return eventTimes.map(times => ({ ...details, ...times }));
+}
+
 function isEmptyList(document: unknown): boolean {
   const lists = isPlainObject(document)
     ? LIST_KEYS.map(key => document[key])
@@ -124,14 +123,16 @@ function isEmptyList(document: unknown): boolean {
   return lists.some(list => Array.isArray(list) && list.length === 0);
 }
 
-/** Reads schema.org events at any depth. `timezone` applies to times without an offset. */
-export function parseJsonLdEvents(text: string, timezone: string): EventFeed {
-  const [error, document] = attempt((): unknown => JSON.parse(text));
-  if (error) {
-    throw new Error(
-      `the feed is truncated or not JSON: ${getErrorMessage(error)}`,
-    );
-  }
+/**
+ * Reads schema.org events at any depth, and expands their schedules over `range`. `timezone`
+ * applies to times without an offset.
+ */
+export function parseJsonLdEvents(
+  text: string,
+  timezone: string,
+  range: TimeRange,
+): EventFeed {
+  const document = parseJson(text);
   const events = flattenGraph(document).filter(isEvent);
   if (events.length === 0 && !isEmptyList(document)) {
     throw new Error('the JSON has no object whose @type is a schema.org Event');
@@ -139,7 +140,7 @@ export function parseJsonLdEvents(text: string, timezone: string): EventFeed {
   const feed: EventFeed = { events: [], skippedRecords: [] };
   for (const [index, event] of events.entries()) {
     const label = toPlainLine(getLiteral(event.name)) || `event ${index + 1}`;
-    addOccurrences(feed, label, () => [parseEvent(event, timezone)]);
+    addOccurrences(feed, label, () => listOccurrences(event, timezone, range));
   }
   return feed;
 }

@@ -4,7 +4,12 @@ import { attempt } from 'es-toolkit';
 import type ICAL from 'ical.js';
 import { RRuleTemporal } from 'rrule-temporal';
 import type { TimeRange } from '../../types/event.types';
-import { getInstant, parseIsoTime, type ZonedTime } from './event-time';
+import {
+  getInstant,
+  getInstantMs,
+  parseIsoTime,
+  type ZonedTime,
+} from './event-time';
 
 const MAX_OCCURRENCE_COUNT = 5000;
 
@@ -25,7 +30,7 @@ function getUntilMs(rule: ICAL.Recur, start: ZonedTime): number {
   }
   return until.isDate
     ? getInstant(until, 1).getTime() - 1
-    : getInstant(until).getTime();
+    : getInstantMs(until);
 }
 
 /** The rule runs on local times as if they were UTC, so it needs no knowledge of the zone. */
@@ -73,5 +78,25 @@ export function expandRule(
       ...start,
       localTime: dayjs.utc(epochMilliseconds),
     }))
-    .filter(time => getInstant(time).getTime() <= untilMs);
+    .filter(time => getInstantMs(time) <= untilMs);
+}
+
+function getEpochDay(time: ZonedTime): number {
+  return Math.floor(time.localTime.valueOf() / DAY_MS);
+}
+
+/**
+ * Returns a test of whether a start is one of `times`. If either is a date, their dates are
+ * compared: Exchange refers to all-day occurrences by date-time, and others do the reverse.
+ */
+export function createStartMatcher(
+  times: ZonedTime[],
+): (start: ZonedTime) => boolean {
+  const instants = new Set(times.map(getInstantMs));
+  const days = new Set(times.map(getEpochDay));
+  const wholeDays = new Set(times.filter(time => time.isDate).map(getEpochDay));
+  return start =>
+    start.isDate
+      ? days.has(getEpochDay(start))
+      : wholeDays.has(getEpochDay(start)) || instants.has(getInstantMs(start));
 }

@@ -5,6 +5,7 @@ import { toPlainLine } from './event-text';
 import {
   createIanaConverter,
   createOffsetConverter,
+  getInstant,
   parseIsoTime,
   type ZonedTime,
 } from './event-time';
@@ -14,6 +15,8 @@ export type DateOrder = 'day-first' | 'month-first';
 /** A numeric date that ends with its year, such as 5/3/2027 or 05.03.27. */
 const NUMERIC_DATE_PATTERN =
   /(?<![\d:./-])(\d\d?)([./-]) ?(\d\d?)\2 ?(\d{4}|\d\d)\b/;
+
+const OFFSET_SUFFIX_PATTERN = /(Z|[+-]\d\d:?\d\d)$/i;
 
 const LOCALE_PARSERS = [
   chrono.en,
@@ -118,16 +121,13 @@ function parseSpelledTime(text: string, timezone: string): ZonedTime | null {
   return null;
 }
 
-/** Reads ISO 8601, or a date as people spell it. Returns null for an empty field. */
-export function parseTimeField(
+/** Reads ISO 8601, or a date as people spell it. */
+function parseTime(
   fieldName: string,
   fieldText: string,
   timezone: string,
-  fileOrder: DateOrder | null = null,
-): ZonedTime | null {
-  if (fieldText === '') {
-    return null;
-  }
+  fileOrder: DateOrder | null,
+): ZonedTime {
   if (!fileOrder && isAmbiguousDate(fieldText)) {
     throw new Error(
       `${fieldName} has an ambiguous day and month; write it as YYYY-MM-DD`,
@@ -146,4 +146,44 @@ export function parseTimeField(
     );
   }
   return time;
+}
+
+/** Returns null for an empty field, and throws an Error that names an invalid one. */
+export function parseTimeField(
+  fieldName: string,
+  fieldText: string,
+  timezone: string,
+  fileOrder: DateOrder | null = null,
+): ZonedTime | null {
+  return fieldText === ''
+    ? null
+    : parseTime(fieldName, fieldText, timezone, fileOrder);
+}
+
+/** Reads a time without a date as that time on the day of `date`. */
+export function parseTimeOfDay(
+  fieldName: string,
+  fieldText: string,
+  date: ZonedTime,
+  timezone: string,
+): ZonedTime {
+  const text = `${date.localTime.format('YYYY-MM-DD')} ${fieldText}`;
+  return parseTime(fieldName, text, timezone, null);
+}
+
+/** An end without a date is the first such time of day from `start` on. */
+export function parseEndTimeOfDay(
+  fieldName: string,
+  fieldText: string,
+  start: ZonedTime,
+  timezone: string,
+): ZonedTime {
+  const statedEnd = parseTimeOfDay(fieldName, fieldText, start, timezone);
+  const { convertToInstant } = OFFSET_SUFFIX_PATTERN.test(fieldText)
+    ? statedEnd
+    : start;
+  const end = { ...statedEnd, convertToInstant };
+  return getInstant(end) < getInstant(start)
+    ? { ...end, localTime: end.localTime.add(1, 'day') }
+    : end;
 }

@@ -1,0 +1,123 @@
+import { DAY_MS } from '@cityvane/shared';
+import { compact } from 'es-toolkit';
+import type ICAL from 'ical.js';
+import type { EventTimes, TimeRange } from '../../types/event.types';
+import { isValidTimezone, toLocalTime } from '../../utils/timezone.utils';
+import {
+  createIanaConverter,
+  getInstant,
+  toInclusiveTimes,
+  type ZonedTime,
+} from './event-time';
+import {
+  getLiteral,
+  getLiterals,
+  getNodes,
+  type JsonLdNode,
+} from './json-ld-graph';
+import { parseScheduleRule } from './json-ld-schedule-rule';
+import { createStartMatcher, expandRule } from './recurrence';
+import {
+  parseEndTimeOfDay,
+  parseTimeField,
+  parseTimeOfDay,
+} from './time-field';
+
+function getTime(
+  node: JsonLdNode,
+  key: string,
+  timezone: string,
+): ZonedTime | null {
+  return parseTimeField(key, getLiteral(node[key]), timezone);
+}
+
+function getFirstStart(node: JsonLdNode, timezone: string): ZonedTime {
+  const startDate = getTime(node, 'startDate', timezone);
+  if (!startDate) {
+    throw new Error('no startDate');
+  }
+  const startTime = getLiteral(node.startTime);
+  return startTime
+    ? parseTimeOfDay('startTime', startTime, startDate, timezone)
+    : startDate;
+}
+
+function listStarts(
+  schedule: JsonLdNode,
+  rule: ICAL.Recur,
+  timezone: string,
+  range: TimeRange,
+): ZonedTime[] {
+  const statedStart = getFirstStart(schedule, timezone);
+  // A series keeps its local time across a daylight saving change, also if its start has an offset.
+  const firstStart = {
+    isDate: statedStart.isDate,
+    localTime: toLocalTime(getInstant(statedStart), timezone),
+    convertToInstant: createIanaConverter(timezone),
+  };
+  const lastDate = getTime(schedule, 'endDate', timezone)?.localTime;
+  const isException = createStartMatcher(
+    compact(
+      getLiterals(schedule.exceptDate).map(text =>
+        parseTimeField('exceptDate', text, timezone),
+      ),
+    ),
+  );
+  // The extra day covers the UTC offset.
+  const from = new Date(range.from.getTime() - DAY_MS);
+  return expandRule(rule, firstStart, { ...range, from })
+    .filter(start => !lastDate?.isBefore(start.localTime, 'day'))
+    .filter(start => !isException(start));
+}
+
+function expandSchedule(
+  schedule: JsonLdNode,
+  defaultTimezone: string,
+  range: TimeRange,
+): EventTimes[] {
+  const timezone = getLiteral(schedule.scheduleTimezone) || defaultTimezone;
+  if (!isValidTimezone(timezone)) {
+    throw new Error('scheduleTimezone is not an IANA timezone');
+  }
+  const endTime = getLiteral(schedule.endTime);
+  const toOccurrence = (start: ZonedTime): EventTimes =>
+    toInclusiveTimes(
+      start,
+      endTime ? parseEndTimeOfDay('endTime', endTime, start, timezone) : null,
+    );
+
+  const rule = parseScheduleRule(schedule);
+  if (rule) {
+    return listStarts(schedule, rule, timezone, range).map(toOccurrence);
+  }
+  const start = getFirstStart(schedule, timezone);
+  const endDate = getTime(schedule, 'endDate', timezone);
+  if (!endTime) {
+    return [toInclusiveTimes(start, endDate)];
+  }
+  return endDate?.localTime.isAfter(start.localTime, 'day')
+    ? [
+        toInclusiveTimes(
+          start,
+          parseTimeOfDay('endTime', endTime, endDate, timezone),
+        ),
+      ]
+    : [toOccurrence(start)];
+}
+
+/** Returns the occurrences of an event's `eventSchedule` within `range`, else its own dates. */
+export function listEventTimes(
+  event: JsonLdNode,
+  timezone: string,
+  range: TimeRange,
+): EventTimes[] {
+  // Beside a schedule, the event's own dates span the whole series.
+  const dates = { startDate: event.startDate, endDate: event.endDate };
+  const schedules = getNodes(event.eventSchedule).map(schedule => {
+    const isSingleDate = schedule.startDate && !parseScheduleRule(schedule);
+    return isSingleDate ? schedule : { ...dates, ...schedule };
+  });
+  return (schedules.length > 0 ? schedules : [dates]).flatMap(schedule =>
+    expandSchedule(schedule, timezone, range),
+  );
+}
