@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { encodeCursor } from '../../utils/cursor.utils';
+import { insertEvent } from '../helpers/event-rows';
 import {
   insertCity,
   insertPremiumUser,
@@ -8,7 +9,7 @@ import {
 } from '../helpers/row-builders';
 import { createTestApp } from '../helpers/test-app';
 import { createTestClock } from '../helpers/test-clock';
-import { insertRow, setUpDatabase } from '../helpers/test-database';
+import { setUpDatabase } from '../helpers/test-database';
 
 const { database } = await setUpDatabase();
 
@@ -23,20 +24,13 @@ beforeEach(async () => {
 });
 
 /** `start` and `end` are local times in Vienna in 2027, as "MM-DD HH:mm". */
-function insertEvent(id, start, end = null, columns = {}) {
-  return insertRow(database, 'events', {
+function insertLocalEvent(id, start, end = null, columns = {}) {
+  return insertEvent(database, {
     id,
-    city_key: 'vienna',
     title: 'Gala',
-    category_id: 'music',
     venue_name: 'Town Hall',
-    ...VIENNA_CENTER,
-    is_location_exact: true,
     starts_at: `2027-${start} Europe/Vienna`,
     ends_at: end && `2027-${end} Europe/Vienna`,
-    is_all_day: false,
-    source_name: 'City Calendar',
-    source_url: 'https://calendar.example',
     ...columns,
   });
 }
@@ -78,23 +72,23 @@ describe('windows', () => {
     ['week', '02-07 23:59', '02-08 00:00'],
     ['month', '02-28 23:59', '03-01 00:00'],
   ])('%s runs to %s local time', async (window, lastMinute, nextMinute) => {
-    await insertEvent('inside', lastMinute);
-    await insertEvent('outside', nextMinute);
+    await insertLocalEvent('inside', lastMinute);
+    await insertLocalEvent('outside', nextMinute);
 
     expect(await listEventIds({ window })).toEqual(['inside']);
   });
 
   test('on a Sunday the week ends that night', async () => {
     clock.setCurrentTime('2027-02-07T11:00Z');
-    await insertEvent('sunday', '02-07 20:00');
-    await insertEvent('monday', '02-08 20:00');
+    await insertLocalEvent('sunday', '02-07 20:00');
+    await insertLocalEvent('monday', '02-08 20:00');
 
     expect(await listEventIds({ window: 'week' })).toEqual(['sunday']);
   });
 
   test('a window starts from referenceTime', async () => {
-    await insertEvent('today', '02-03 20:00');
-    await insertEvent('planned', '02-10 20:00');
+    await insertLocalEvent('today', '02-03 20:00');
+    await insertLocalEvent('planned', '02-10 20:00');
 
     expect(
       await listEventIds({
@@ -105,15 +99,15 @@ describe('windows', () => {
   });
 
   test('an event is listed until it ends', async () => {
-    await insertEvent('running', '02-02 12:01', '02-03 12:01');
-    await insertEvent('ended', '02-03 11:00', '02-03 12:00');
+    await insertLocalEvent('running', '02-02 12:01', '02-03 12:01');
+    await insertLocalEvent('ended', '02-03 11:00', '02-03 12:00');
 
     expect(await listEventIds()).toEqual(['running']);
   });
 
   test('an event without an end is listed for three hours', async () => {
-    await insertEvent('running', '02-03 09:01');
-    await insertEvent('ended', '02-03 09:00');
+    await insertLocalEvent('running', '02-03 09:01');
+    await insertLocalEvent('ended', '02-03 09:00');
 
     expect(await listEventIds()).toEqual(['running']);
   });
@@ -121,9 +115,9 @@ describe('windows', () => {
 
 describe('ongoing events', () => {
   test('follow the others, the first to end first', async () => {
-    await insertEvent('until-june', '01-01 10:00', '06-01 18:00');
-    await insertEvent('until-march', '01-15 10:00', '03-01 18:00');
-    await insertEvent('tonight', '02-03 20:00');
+    await insertLocalEvent('until-june', '01-01 10:00', '06-01 18:00');
+    await insertLocalEvent('until-march', '01-15 10:00', '03-01 18:00');
+    await insertLocalEvent('tonight', '02-03 20:00');
 
     expect(await listEventIds()).toEqual([
       'tonight',
@@ -134,7 +128,7 @@ describe('ongoing events', () => {
 
   test('do not include a single date that lasts 25 hours', async () => {
     clock.setCurrentTime('2027-10-31T22:30Z');
-    await insertEvent('fair', '10-31 00:00', '11-01 00:00', {
+    await insertLocalEvent('fair', '10-31 00:00', '11-01 00:00', {
       is_all_day: true,
     });
 
@@ -145,15 +139,19 @@ describe('ongoing events', () => {
 });
 
 test('category filters the list', async () => {
-  await insertEvent('concert', '02-03 20:00');
-  await insertEvent('tasting', '02-03 20:00', null, { category_id: 'food' });
+  await insertLocalEvent('concert', '02-03 20:00');
+  await insertLocalEvent('tasting', '02-03 20:00', null, {
+    category_id: 'food',
+  });
 
   expect(await listEventIds({ category: 'food' })).toEqual(['tasting']);
 });
 
 test("another city's events are not listed", async () => {
   await insertCity(database, { key: 'graz', name: 'Graz' });
-  await insertEvent('elsewhere', '02-03 20:00', null, { city_key: 'graz' });
+  await insertLocalEvent('elsewhere', '02-03 20:00', null, {
+    city_key: 'graz',
+  });
 
   expect(await listEventIds()).toEqual([]);
 });
@@ -165,7 +163,7 @@ describe('paging', () => {
       (_, index) => `${idPrefix}-${index}`,
     ).sort();
     for (const id of ids) {
-      await insertEvent(id, start, end);
+      await insertLocalEvent(id, start, end);
     }
     return ids;
   }
@@ -206,7 +204,7 @@ test('an unknown city answers 404', async () => {
 });
 
 test('GET /events/:id returns the event', async () => {
-  await insertEvent('gala', '03-27 22:00', '03-28 04:00');
+  await insertLocalEvent('gala', '03-27 22:00', '03-28 04:00');
 
   expect(
     (await app.inject({ url: '/events/gala', headers })).json().data,

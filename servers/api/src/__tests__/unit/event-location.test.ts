@@ -3,7 +3,13 @@ import { parseVenue } from '../../parsers/events/event-venue';
 import { locateEvents } from '../../services/events/event-location';
 import { normalizeName } from '../../utils/text.utils';
 
-const CITY = { name: 'Toronto', region: 'Ontario', lat: 43, lng: -79 };
+const CITY = {
+  name: 'Toronto',
+  region: 'Ontario',
+  lat: 43,
+  lng: -79,
+  radiusKm: 30,
+};
 const CITY_CENTRE = { lat: 43, lng: -79, isLocationExact: false };
 
 /** 0.001 degrees of latitude are 111 m. */
@@ -34,6 +40,15 @@ test("the feed's coordinates override the place index", () => {
   expect(
     locateEvent('Red Fox', [createPlace('Red Fox', 43.1)], { coordinates }),
   ).toMatchObject({ ...coordinates, isLocationExact: true });
+});
+
+test('a longitude and latitude in reverse order are corrected', () => {
+  const coordinates = { lat: -79.1, lng: 43.1 };
+
+  expect(locateEvent('Red Fox', [], { coordinates })).toMatchObject({
+    lat: 43.1,
+    lng: -79.1,
+  });
 });
 
 describe('by name', () => {

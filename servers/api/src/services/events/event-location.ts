@@ -1,4 +1,4 @@
-import { getDistanceM } from '@cityvane/shared';
+import { getDistanceM, type Coordinates } from '@cityvane/shared';
 import { memoize } from 'es-toolkit';
 import type { City } from '../../types/city.types';
 import type {
@@ -6,6 +6,7 @@ import type {
   SourceEvent,
   VenuePlace,
 } from '../../types/event.types';
+import { isWithinCity } from '../../utils/city.utils';
 import { createVenueIndex, type VenueIndex } from './venue-index';
 import { findVenue, SITE_RADIUS_M } from './venue-match';
 import { getVenueKey, isRoomName } from './venue-name';
@@ -26,6 +27,14 @@ function namesOnlyArea(
   const isAreaName =
     areaKeys.includes(getVenueKey(venueName)) || /^[A-Z]{2}$/.test(venueName);
   return isAreaName && !/\d/.test(address ?? '');
+}
+
+/** Some calendar plugins write the longitude first. Only the city's area can show that. */
+function correctAxisOrder(point: Coordinates, city: City): Coordinates {
+  const swappedPoint = { lat: point.lng, lng: point.lat };
+  return !isWithinCity(point, city) && isWithinCity(swappedPoint, city)
+    ? swappedPoint
+    : point;
 }
 
 /** Returns the source's default venue, unless the event states that it is elsewhere. */
@@ -53,14 +62,16 @@ function findSourceVenue({
 }
 
 /** Coordinates come from the feed, else the place index, the source's venue, or the city centre. */
-function resolveLocation(
+function locateEvent(
   sourceEvent: SourceEvent,
   city: City,
   index: VenueIndex,
 ): EventLocation {
+  const coordinates =
+    sourceEvent.coordinates && correctAxisOrder(sourceEvent.coordinates, city);
   const event = namesOnlyArea(sourceEvent, city)
-    ? { ...sourceEvent, venueName: '', address: null }
-    : sourceEvent;
+    ? { ...sourceEvent, coordinates, venueName: '', address: null }
+    : { ...sourceEvent, coordinates };
   const sourceVenue = findSourceVenue(event);
   const exactPoint =
     event.coordinates ?? findVenue(index, event) ?? sourceVenue;
@@ -81,7 +92,7 @@ export function locateEvents(
 ): LocatedEvent[] {
   const index = createVenueIndex(places);
   const getLocation = memoize(
-    (event: SourceEvent) => resolveLocation(event, city, index),
+    (event: SourceEvent) => locateEvent(event, city, index),
     {
       getCacheKey: ({ venueName, address, coordinates, sourceVenue }) =>
         JSON.stringify([venueName, address, coordinates, sourceVenue]),

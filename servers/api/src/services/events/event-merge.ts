@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { getDistanceM } from '@cityvane/shared';
 import { groupBy, intersection } from 'es-toolkit';
 import type { PublishedEvent } from '../../types/event.types';
+import { hashContent } from '../../utils/hash.utils';
 import { normalizeName } from '../../utils/text.utils';
 import type { LocatedEvent } from './event-location';
 import { findStreetAddresses } from './street-address';
@@ -85,10 +85,7 @@ function mergeByVenue(events: LocatedEvent[]): LocatedEvent[] {
 }
 
 function createEventId(parts: (string | number)[]): string {
-  return createHash('sha256')
-    .update(parts.join('\n'))
-    .digest('hex')
-    .slice(0, EVENT_ID_LENGTH);
+  return hashContent(parts.join('\n')).slice(0, EVENT_ID_LENGTH);
 }
 
 /**

@@ -1,0 +1,6 @@
+import { getDistanceM, type Coordinates } from '@cityvane/shared';
+import type { City } from '../types/city.types';
+
+export function isWithinCity(point: Coordinates, city: City): boolean {
+  return getDistanceM(city, point) <= city.radiusKm * 1000;
+}
