@@ -27,6 +27,9 @@ export interface VenueIdentity extends NamedPoint {
   categoryIds: PlaceCategoryId[];
 }
 
+/** The `notability` that a Wikipedia article gives a place. */
+export const WELL_KNOWN_NOTABILITY = 10;
+
 interface PlaceAttributes extends VenueIdentity {
   isIndoor: boolean;
   street: string | null;
@@ -35,6 +38,8 @@ interface PlaceAttributes extends VenueIdentity {
   phone: string | null;
   wheelchair: WheelchairAccess | null;
   diet: Diet | null;
+  /** How well known the place is, from 0 up. */
+  notability: number;
 }
 
 /** A place as one source describes it. */

@@ -72,6 +72,38 @@ describe('the guide of a city without articles', () => {
     expect(food.items.map(item => item.title)).toEqual([null, 'Good']);
   });
 
+  test('names an unrated restaurant that is well known', async () => {
+    await insertRestaurant({ name: 'Brewery', notability: 15 });
+
+    const [food] = await generateSections();
+
+    expect(food.body).toContain('Brewery is a well-known restaurant');
+  });
+
+  test('puts a well-known park before a rated one at the centre', async () => {
+    await insertPlace(database, {
+      name: 'Lawn',
+      category_ids: ['park'],
+      rating: 9,
+    });
+    await insertPlace(database, {
+      name: 'Prater',
+      category_ids: ['park'],
+      lat: VIENNA_CENTER.lat + 0.03,
+      notability: 20,
+    });
+
+    const [weekend] = await generateSections();
+
+    expect(weekend.items.map(item => item.title)).toEqual(['Prater', 'Lawn']);
+  });
+
+  test('does not repeat a restaurant as an attraction', async () => {
+    await insertRestaurant({ category_ids: ['restaurant', 'attraction'] });
+
+    expect(await generateSections()).toMatchObject([{ key: 'food' }]);
+  });
+
   test('describes a sight by its street and distance', async () => {
     await insertPlace(database, {
       name: 'Salt Tower',

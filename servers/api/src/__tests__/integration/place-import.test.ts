@@ -96,6 +96,7 @@ describe('duplicates', () => {
       createUno('way/2', {
         tourism: 'attraction',
         website: 'https://b.test',
+        wikidata: 'Q1',
         'addr:street': 'Graben',
       }),
     );
@@ -105,6 +106,7 @@ describe('duplicates', () => {
         is_indoor: true,
         website: 'https://a.test',
         address: 'Graben',
+        notability: 5,
       },
     ]);
   });

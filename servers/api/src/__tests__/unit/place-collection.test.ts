@@ -61,7 +61,7 @@ describe('collectPlaces', () => {
 
   test.each([
     [null, 'no valid coordinates'],
-    [{ lat: 48.3, lng: 16.37 }, 'outside radiusKm'],
+    [{ lat: 48.3, lng: 16.37 }, 'outside radiusKm of center'],
   ])('skips a café at %j: %s', async (point, reason) => {
     const { skippedRecords } = await collectFeature(CAFE_TAGS, { point });
     expect(skippedRecords).toEqual([{ reason, label: 'node/1' }]);
@@ -148,4 +148,25 @@ describe('collectPlaces', () => {
       skippedRecords: [],
     });
   });
+});
+
+test.each([
+  [{}, 0],
+  [{ 'name:fr': 'Un', 'name:de': 'Eins', 'name:etymology': 'One' }, 2],
+  [{ wikipedia: 'de:Uno', wikidata: 'Q1' }, 15],
+  [{ wikipedia: 'de:Uno', brand: 'Uno' }, 0],
+])('the tags %j give the notability %i', async (tags, notability) => {
+  expect(await parseCafe(tags)).toMatchObject({ notability });
+});
+
+test('a source with more than 125,000 places is refused', async () => {
+  const features = Array.from({ length: 125_001 }, (_, index) => ({
+    id: `node/${index}`,
+    tags: CAFE_TAGS,
+    point: POINT,
+  }));
+
+  await expect(
+    collectPlaces(features, { ...POINT, radiusKm: 10 }),
+  ).rejects.toThrow('more than 125000 places');
 });

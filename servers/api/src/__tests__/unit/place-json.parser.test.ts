@@ -110,10 +110,14 @@ describe('GeoJSON', () => {
     expect(parseFeature(feature).id).toBe(id);
   });
 
-  test('derives a missing id from the name and position only', () => {
+  test('keeps a derived id when a tag other than the name changes', () => {
     const { id } = parseFeature({ properties: { ...tags, phone: '555' } });
     expect(id).toBe(parseFeature({}).id);
-    expect(id).not.toBe(parseFeature({ properties: { name: 'Garden' } }).id);
+  });
+
+  test('derives different ids for two names at one position', () => {
+    const { id } = parseFeature({ properties: { name: 'Garden' } });
+    expect(id).not.toBe(parseFeature({}).id);
   });
 
   test('reads tags that are nested in a property', () => {

@@ -20,6 +20,8 @@ CREATE TABLE places (
   phone text,
   wheelchair text CHECK (wheelchair IN ('yes', 'limited', 'no')),
   diet text CHECK (diet IN ('vegetarian', 'vegan')),
+  -- How well known the place is. Only the guide reads it.
+  notability integer NOT NULL DEFAULT 0,
   schedule_id integer REFERENCES schedules,
   -- 0 without a schedule, 2 if the schedule is ever open at night, else 1.
   hours_level smallint NOT NULL,

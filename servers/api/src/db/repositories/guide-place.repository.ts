@@ -1,5 +1,6 @@
 import type { PlaceCategoryId } from '@cityvane/shared';
 import type { City } from '../../types/city.types';
+import { WELL_KNOWN_NOTABILITY } from '../../types/place-import.types';
 import type { Queryable } from '../database';
 
 /** A place with a lower rating is not recommended; an unrated one can be. */
@@ -11,6 +12,7 @@ export interface GuidePlace {
   name: string;
   street: string | null;
   rating: number | null;
+  isWellKnown: boolean;
   /** From the city centre. */
   distanceM: number;
 }
@@ -47,21 +49,32 @@ export async function listTopRestaurantStreets(
   return rows;
 }
 
-/** Open data has no popularity figure, so a photo, a website and an English name stand for it. */
+/** Well-known places come first, then well-rated ones. */
 export async function listNotablePlaces(
   database: Queryable,
   city: City,
   categoryId: PlaceCategoryId,
   limit: number,
+  excludedCategoryIds: PlaceCategoryId[] = [],
 ): Promise<GuidePlace[]> {
   const { rows } = await database.query<GuidePlace>(
     `SELECT id, coalesce(english_name, name) AS name, street, rating::float8,
-       position <-> to_position($2, $3) AS "distanceM"
+       position <-> to_position($2, $3) AS "distanceM", notability >= $6 AS "isWellKnown"
      FROM places
-     WHERE city_key = $1 AND $4 = ANY(category_ids) AND ${IS_RECOMMENDABLE}
-     ORDER BY rating_rank, photo_ids = '{}', num_nulls(website, english_name), "distanceM", id
+     WHERE city_key = $1 AND $4 = ANY(category_ids) AND NOT category_ids && $7
+       AND ${IS_RECOMMENDABLE}
+     ORDER BY "isWellKnown" DESC, rating_rank, notability DESC, photo_ids = '{}', website IS NULL,
+       "distanceM", id
      LIMIT $5`,
-    [city.key, city.lat, city.lng, categoryId, limit],
+    [
+      city.key,
+      city.lat,
+      city.lng,
+      categoryId,
+      limit,
+      WELL_KNOWN_NOTABILITY,
+      excludedCategoryIds,
+    ],
   );
   return rows;
 }

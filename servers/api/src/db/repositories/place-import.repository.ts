@@ -25,6 +25,7 @@ const IMPORTED_COLUMNS = [
   'phone',
   'wheelchair',
   'diet',
+  'notability',
   'schedule_id',
 ];
 
@@ -36,7 +37,8 @@ export async function listMergeablePlaces(
   const { rows } = await database.query<ListedPlace>(
     `SELECT id, city_key AS "cityKey", name, english_name AS "englishName",
        category_ids AS "categoryIds", is_indoor AS "isIndoor", lat, lng, timezone, address, street,
-       house_number AS "houseNumber", website, phone, wheelchair, diet, schedule_id AS "scheduleId"
+       house_number AS "houseNumber", website, phone, wheelchair, diet, notability,
+       schedule_id AS "scheduleId"
      FROM places
      WHERE id IN (
        SELECT place_id FROM place_records JOIN sources ON sources.id = source_id
@@ -58,6 +60,20 @@ export async function listCityPlaceIds(
     [cityKey],
   );
   return rows.map(row => row.id);
+}
+
+/** Counts the stored places of `city.key` within and beyond the radius that `city` states. */
+export async function countPlacesByCoverage(
+  database: Queryable,
+  city: City,
+): Promise<{ insideCount: number; outsideCount: number }> {
+  const { rows } = await database.query(
+    `SELECT count(*) FILTER (WHERE position <-> center <= $4)::integer AS "insideCount",
+       count(*) FILTER (WHERE position <-> center > $4)::integer AS "outsideCount"
+     FROM places, to_position($2, $3) AS center WHERE city_key = $1`,
+    [city.key, city.lat, city.lng, city.radiusKm * 1000],
+  );
+  return rows[0];
 }
 
 export async function filterListedIds(
@@ -82,7 +98,7 @@ export async function upsertPlaces(
        id text, "cityKey" text, name text, "englishName" text, "searchName" text,
        "englishSearchName" text, "categoryIds" text[], "isIndoor" boolean, lat float8, lng float8,
        timezone text, address text, street text, "houseNumber" text, website text, phone text,
-       wheelchair text, diet text, "scheduleId" integer
+       wheelchair text, diet text, notability integer, "scheduleId" integer
      )
      ON CONFLICT (id) DO UPDATE
      SET ${IMPORTED_COLUMNS.map(column => `${column} = excluded.${column}`).join()}`,

@@ -1,11 +1,17 @@
 import { isWebUrl, type Diet, type WheelchairAccess } from '@cityvane/shared';
-import type { NamedPoint, OsmTags } from '../../types/place-import.types';
+import {
+  WELL_KNOWN_NOTABILITY,
+  type NamedPoint,
+  type OsmTags,
+} from '../../types/place-import.types';
 import { matchesTags, splitTagValues } from './osm-tags';
 
 const NON_LATIN_LETTER_PATTERN = /[^\P{L}\p{Script=Latin}\p{Script=Common}]/u;
 const BARE_DOMAIN_PATTERN = /^([\p{L}\d-]+\.)+\p{L}{2,}(\/\S*)?$/u;
 const PHONE_EXTENSION_PATTERN = / ?(x|ext\.?) ?\d+$/i;
 const PHONE_PATTERN = /^\(?\+?([ ().\-–/]*\d){5,15}$/;
+const TRANSLATED_NAME_KEY_PATTERN = /^name:[a-z]{2,3}$/;
+const WIKIDATA_NOTABILITY = 5;
 
 /** Returns null for an unnamed object. */
 export function parseNames(
@@ -63,4 +69,20 @@ export function parseDiet(tags: OsmTags): Diet | null {
   })
     ? 'vegetarian'
     : null;
+}
+
+/** Counts a Wikipedia article, a Wikidata item and each translated name. */
+export function parseNotability(tags: OsmTags): number {
+  // The links and translations of a chain's branch describe the chain.
+  if (tags.brand || tags['brand:wikidata']) {
+    return 0;
+  }
+  const translationCount = Object.keys(tags).filter(
+    key => tags[key] && TRANSLATED_NAME_KEY_PATTERN.test(key),
+  ).length;
+  return (
+    (tags.wikipedia ? WELL_KNOWN_NOTABILITY : 0) +
+    (tags.wikidata ? WIKIDATA_NOTABILITY : 0) +
+    translationCount
+  );
 }

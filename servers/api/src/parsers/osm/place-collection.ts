@@ -1,4 +1,3 @@
-import { getDistanceM } from '@cityvane/shared';
 import type { City } from '../../types/city.types';
 import type {
   NamedPoint,
@@ -7,10 +6,12 @@ import type {
   PlaceCollection,
   PlaceRecord,
 } from '../../types/place-import.types';
+import { isWithinCity } from '../../utils/city.utils';
 import { parseAddress } from './place-address';
 import {
   parseDiet,
   parseNames,
+  parseNotability,
   parsePhone,
   parseWebsite,
   parseWheelchair,
@@ -25,6 +26,8 @@ import {
 const MAX_ID_LENGTH = 150;
 /** OpenStreetMap's limit for a tag value. */
 const MAX_NAME_LENGTH = 255;
+/** The import holds every place in memory, also those of a streamed extract. */
+const MAX_PLACE_COUNT = 125_000;
 
 interface Rejection {
   reason: string;
@@ -50,8 +53,8 @@ function toNamedPoint(
   if (!point) {
     return { reason: 'no valid coordinates' };
   }
-  if (getDistanceM(city, point) > city.radiusKm * 1000) {
-    return { reason: 'outside radiusKm' };
+  if (!isWithinCity(point, city)) {
+    return { reason: 'outside radiusKm of center' };
   }
   return { id, ...names, ...point };
 }
@@ -74,6 +77,7 @@ function toPlaceRecord(
     phone: parsePhone(tags),
     wheelchair: parseWheelchair(tags),
     diet: parseDiet(tags),
+    notability: parseNotability(tags),
     openingHours: tags.opening_hours ?? null,
     ...namedPoint,
     ...classification,
@@ -125,6 +129,11 @@ export async function collectPlaces(
       collection.skippedRecords.push({ ...rejection, label });
     } else {
       addedIds.add(feature.id);
+    }
+    if (collection.places.length > MAX_PLACE_COUNT) {
+      throw new Error(
+        `the file has more than ${MAX_PLACE_COUNT} places within radiusKm; divide the area into several cities`,
+      );
     }
   }
   return collection;

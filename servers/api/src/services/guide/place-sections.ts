@@ -23,6 +23,12 @@ const FOOD_NOUNS: [PlaceCategoryId, singular: string, plural: string][] = [
   ['bakery', 'bakery', 'bakeries'],
   ['bar', 'bar', 'bars'],
 ];
+/** The guide lists these under their own category, so not as attractions too. */
+const SEPARATE_CATEGORY_IDS: PlaceCategoryId[] = [
+  'restaurant',
+  'museum',
+  'park',
+];
 const PLACE_COUNT_PER_CATEGORY = 3;
 const MIN_STREET_RESTAURANT_COUNT = 5;
 const MAX_CAFE_DISTANCE_M = 800;
@@ -91,18 +97,30 @@ const generateFoodItems: ItemGenerator = async (database, city) => {
   return [
     ...(await describeFoodCounts(database, city)),
     ...(await describeRestaurantStreets(database, city)),
-    // Nothing but a rating distinguishes one restaurant from hundreds.
+    // Only a rating or notability distinguishes one restaurant from hundreds.
     ...restaurants
-      .filter(restaurant => restaurant.rating !== null)
-      .map(restaurant => describePlace(restaurant, 'a restaurant')),
+      .filter(
+        restaurant => restaurant.rating !== null || restaurant.isWellKnown,
+      )
+      .map(restaurant =>
+        describePlace(
+          restaurant,
+          restaurant.isWellKnown ? 'a well-known restaurant' : 'a restaurant',
+        ),
+      ),
   ];
 };
 
 const generateSightItems: ItemGenerator = async (database, city) => {
-  const listSights = (categoryId: PlaceCategoryId): Promise<GuidePlace[]> =>
-    listNotablePlaces(database, city, categoryId, PLACE_COUNT_PER_CATEGORY);
-  const museums = await listSights('museum');
-  const attractions = await listSights('attraction');
+  const count = PLACE_COUNT_PER_CATEGORY;
+  const museums = await listNotablePlaces(database, city, 'museum', count);
+  const attractions = await listNotablePlaces(
+    database,
+    city,
+    'attraction',
+    count,
+    SEPARATE_CATEGORY_IDS,
+  );
   return [
     ...museums.map(museum => describePlace(museum, 'a museum or gallery')),
     ...attractions.map(attraction =>

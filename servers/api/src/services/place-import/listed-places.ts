@@ -70,6 +70,7 @@ async function buildCityPlaces(
     phone: place.phone,
     wheelchair: place.wheelchair,
     diet: place.diet,
+    notability: place.notability,
     scheduleId: scheduleIds.get(place.id) ?? null,
   }));
 }

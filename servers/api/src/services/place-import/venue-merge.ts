@@ -46,6 +46,7 @@ function mergeRecords(
     phone: primary.phone ?? secondary.phone,
     wheelchair: primary.wheelchair ?? secondary.wheelchair,
     diet: primary.diet ?? secondary.diet,
+    notability: Math.max(primary.notability, secondary.notability),
   };
 }
 
