@@ -9,6 +9,8 @@ export interface ImportContext<Entry extends SourceEntry> {
   entry: Entry;
   /** The source's absolute path or URL, against which relative references resolve. */
   location: string;
+  /** The IP address that sent the source; null for a local file. */
+  serverAddress: string | null;
   /** A local file with the source's bytes. */
   filePath: string;
   /** Decodes the file with the entry's or the source's declared encoding, else as UTF-8. */
@@ -29,6 +31,8 @@ export interface SkippedRecord {
 export interface ImportResult {
   importedCount: number;
   skippedRecords: SkippedRecord[];
+  /** The unknown columns of a CSV source. */
+  ignoredColumns?: string[];
   /** The `getFileVersion` of each local file that the source refers to, by path. */
   fileVersions?: Record<string, string>;
   /** True if a download failed, so that the next run imports even an unchanged source. */

@@ -34,10 +34,13 @@ export interface Source<Kind extends SourceKind = SourceKind>
   lastError: string | null;
 }
 
+export interface SourceSuccess extends ImportCounts {
+  status: 'imported' | 'unchanged';
+  ignoredColumns?: string[];
+}
+
 export type SourceOutcome =
-  | ({ status: 'imported' | 'unchanged' } & ImportCounts)
-  | { status: 'removed' }
-  | { status: 'failed'; error: string };
+  SourceSuccess | { status: 'removed' } | { status: 'failed'; error: string };
 
 export type SourceReport = SourceOutcome & {
   kind: SourceKind;

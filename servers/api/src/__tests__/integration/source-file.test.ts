@@ -33,6 +33,29 @@ describe('a download', () => {
     );
   });
 
+  test('keeps its credentials after a redirect within its origin', async () => {
+    const origin = await startSourceServer((request, response) =>
+      request.url === '/'
+        ? response.writeHead(302, { location: '/feed' }).end()
+        : response.end(request.headers.authorization ?? 'anonymous'),
+    );
+    expect(await readSource(origin.replace('//', '//user:pass@'))).toBe(
+      `Basic ${btoa('user:pass')}`,
+    );
+  });
+
+  test('drops its credentials after a redirect to another origin', async () => {
+    const location = await startSourceServer((request, response) =>
+      response.end(request.headers.authorization ?? 'anonymous'),
+    );
+    const origin = await startSourceServer((_, response) =>
+      response.writeHead(302, { location }).end(),
+    );
+    expect(await readSource(origin.replace('//', '//user:pass@'))).toBe(
+      'anonymous',
+    );
+  });
+
   test('leaves no temporary file', async () => {
     const location = await startSourceServer((_, response) =>
       response.end('content'),
@@ -100,7 +123,7 @@ describe('a download', () => {
       'drops the connection',
       response => response.write('{', () => response.destroy()),
       {},
-      'the download failed: other side closed',
+      'the download failed: aborted',
     ],
   ])('fails when the server %s', async (_, respond, limits, message) => {
     const origin = await startSourceServer((_, response) => respond(response));

@@ -87,18 +87,27 @@ describe('refreshSource', () => {
     );
   });
 
-  test('records a failure until the next success', async () => {
+  test('records a failure', async () => {
+    const sourceId = await syncFromServer((_, response) =>
+      response.writeHead(500).end(),
+    );
+
+    await expect(refreshSource(dependencies, sourceId)).rejects.toThrow();
+
+    expect((await findSource(database, sourceId)).lastError).toContain(
+      'HTTP status 500',
+    );
+  });
+
+  test('clears a recorded failure at the next success', async () => {
     const statusCodes = [500, 304];
     const sourceId = await syncFromServer((_, response) =>
       response.writeHead(statusCodes.shift()).end(),
     );
-
     await expect(refreshSource(dependencies, sourceId)).rejects.toThrow();
-    expect((await findSource(database, sourceId)).lastError).toContain(
-      'HTTP status 500',
-    );
 
     await refreshSource(dependencies, sourceId);
+
     expect((await findSource(database, sourceId)).lastError).toBeNull();
   });
 
@@ -119,7 +128,7 @@ describe('refreshSource', () => {
     );
 
     await expect(refreshSource(dependencies, sourceId)).rejects.toThrow(
-      'size limit of 200 MB',
+      'size limit of 100 MB',
     );
 
     expect(await listPlaceIds(database)).toEqual(['node/1']);

@@ -12,7 +12,11 @@ import type { ImportContext } from '../../types/import.types';
 import { getErrorMessage } from '../../utils/error.utils';
 import { hashContent } from '../../utils/hash.utils';
 import { resolveLocation } from '../../utils/source-location.utils';
-import { isDownloadTimeout } from '../sync/source-download';
+import { listAllowedPrivateAddresses } from '../sync/address-filter';
+import {
+  DownloadTimeoutError,
+  type SourceRequest,
+} from '../sync/source-download';
 import { getFileVersion, withSourceFile } from '../sync/source-file';
 import { PHOTO_LIMITS } from '../sync/source-limits';
 
@@ -33,10 +37,11 @@ interface LoadedPhoto extends PhotoResult {
 }
 
 async function loadPhoto(
-  location: string,
+  request: SourceRequest,
   storedPhoto: StoredPhoto | undefined,
   isForced: boolean,
 ): Promise<LoadedPhoto> {
+  const { location } = request;
   const file = isWebUrl(location)
     ? undefined
     : { path: location, version: await getFileVersion(location) };
@@ -45,23 +50,20 @@ async function loadPhoto(
     return { file, photo: storedPhoto };
   }
   try {
-    const loadedPhoto = await withSourceFile(
-      { location, limits: PHOTO_LIMITS },
-      async ({ filePath }) => {
-        const content = await resizePhoto(await readFile(filePath));
-        return {
-          content,
-          photo: { photoId: hashContent(content), location, fileVersion },
-        };
-      },
-    );
+    const loadedPhoto = await withSourceFile(request, async ({ filePath }) => {
+      const content = await resizePhoto(await readFile(filePath));
+      return {
+        content,
+        photo: { photoId: hashContent(content), location, fileVersion },
+      };
+    });
     return { file, ...loadedPhoto };
   } catch (error) {
     return {
       file,
       photo: storedPhoto,
       error: getErrorMessage(error),
-      isTimeout: isDownloadTimeout(error),
+      isTimeout: error instanceof DownloadTimeoutError,
     };
   }
 }
@@ -72,6 +74,7 @@ export async function storePhotos(
     transaction,
     sourceId,
     location: csvLocation,
+    serverAddress,
     isForced,
   }: ImportContext<SourceEntry>,
   references: string[],
@@ -80,6 +83,11 @@ export async function storePhotos(
   const storedByLocation = new Map(
     storedPhotos.map(photo => [photo.location, photo]),
   );
+  // The operator wrote a local CSV, whereas a third party may control a downloaded one.
+  const allowedPrivateAddresses =
+    serverAddress === null
+      ? undefined
+      : await listAllowedPrivateAddresses(csvLocation, serverAddress);
   // A host that hangs would otherwise cost one timeout per photo.
   const timeoutErrorByHost = new Map<string, string | undefined>();
 
@@ -93,7 +101,11 @@ export async function storePhotos(
     if (timeoutErrorByHost.has(host) && (isForced || !storedPhoto)) {
       return { photo: storedPhoto, error: timeoutErrorByHost.get(host) };
     }
-    const loadedPhoto = await loadPhoto(location, storedPhoto, isForced);
+    const loadedPhoto = await loadPhoto(
+      { location, limits: PHOTO_LIMITS, allowedPrivateAddresses },
+      storedPhoto,
+      isForced,
+    );
     if (loadedPhoto.isTimeout) {
       timeoutErrorByHost.set(host, loadedPhoto.error);
     }

@@ -1,57 +1,36 @@
 import { SECOND_MS } from '@cityvane/shared';
+import axios, { type AxiosResponse } from 'axios';
 import { createWriteStream } from 'node:fs';
-import { unescape } from 'node:querystring';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { CacheValidators } from '../../types/source.types';
 import { getErrorMessage } from '../../utils/error.utils';
+import { createFilteringAgents } from './address-filter';
 import { assertSizeWithinLimit, type SourceLimits } from './source-limits';
 
 /** Less than this per `stallTimeoutMs` is a stall, so a server cannot drip bytes forever. */
 const MIN_PROGRESS_BYTES = 50_000;
 
-class DownloadTimeoutError extends Error {}
+export class DownloadTimeoutError extends Error {}
 
-export function isDownloadTimeout(error: unknown): boolean {
-  return error instanceof Error && error.cause instanceof DownloadTimeoutError;
+export interface SourceRequest {
+  location: string;
+  limits: SourceLimits;
+  validators?: CacheValidators | null;
+  /** If set, the download connects only to public IP addresses and to these. */
+  allowedPrivateAddresses?: string[];
 }
 
-interface DownloadMetadata {
+export interface DownloadMetadata {
   charset: string | null;
   validators: CacheValidators;
-}
-
-/** fetch refuses a URL with credentials, so they move to a header. */
-function createRequest(
-  location: string,
-  validators: CacheValidators | null,
-): Request {
-  const url = new URL(location);
-  const headers = new Headers({ 'user-agent': 'Cityvane/1.0' });
-  if (url.username || url.password) {
-    const credentials = unescape(`${url.username}:${url.password}`);
-    headers.set(
-      'authorization',
-      `Basic ${Buffer.from(credentials).toString('base64')}`,
-    );
-    url.username = '';
-    url.password = '';
-  }
-  if (validators?.etag) {
-    headers.set('if-none-match', validators.etag);
-  }
-  if (validators?.lastModified) {
-    headers.set('if-modified-since', validators.lastModified);
-  }
-  // fetch would otherwise add "no-cache" to a conditional request, which many servers answer in full.
-  headers.set('cache-control', 'max-age=0');
-  return new Request(url, { headers });
+  /** The IP address that sent the response. */
+  serverAddress: string;
 }
 
 interface DownloadMonitor {
   signal: AbortSignal;
-  countBytes(
-    chunks: AsyncIterable<Uint8Array> | null,
-  ): AsyncGenerator<Uint8Array>;
+  countBytes(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array>;
   stopMonitoring(): void;
 }
 
@@ -66,24 +45,20 @@ function startDownloadMonitor({
   const stallTimer = setInterval(() => {
     if (byteCount - byteCountAtLastCheck < MIN_PROGRESS_BYTES) {
       controller.abort(
-        new DownloadTimeoutError(
-          `timeout, the server sent almost nothing for ${stallTimeoutMs / SECOND_MS} s`,
-        ),
+        `timeout, the server sent almost nothing for ${stallTimeoutMs / SECOND_MS} s`,
       );
     }
     byteCountAtLastCheck = byteCount;
   }, stallTimeoutMs);
   const totalTimer = setTimeout(() => {
     controller.abort(
-      new DownloadTimeoutError(
-        `timeout, the response did not end within ${totalTimeoutMs / SECOND_MS} s`,
-      ),
+      `timeout, the response did not end within ${totalTimeoutMs / SECOND_MS} s`,
     );
   }, totalTimeoutMs);
   return {
     signal: controller.signal,
     async *countBytes(chunks) {
-      for await (const chunk of chunks ?? []) {
+      for await (const chunk of chunks) {
         byteCount += chunk.length;
         assertSizeWithinLimit(byteCount, maxBytes);
         yield chunk;
@@ -98,48 +73,67 @@ function startDownloadMonitor({
   };
 }
 
-/** Streams `location` to `filePath`. Resolves to null if the server confirms `validators`. */
+function sendRequest(
+  { location, validators, allowedPrivateAddresses }: SourceRequest,
+  signal: AbortSignal,
+): Promise<AxiosResponse<Readable>> {
+  return axios.get(location, {
+    ...(allowedPrivateAddresses &&
+      createFilteringAgents(allowedPrivateAddresses)),
+    // A proxy from the environment would hide the destination from the agents.
+    proxy: false,
+    headers: {
+      accept: '*/*',
+      'user-agent': 'Cityvane/1.0',
+      'if-none-match': validators?.etag,
+      'if-modified-since': validators?.lastModified,
+    },
+    responseType: 'stream',
+    validateStatus: null,
+    signal,
+  });
+}
+
+function getMetadata({ headers, request }: AxiosResponse): DownloadMetadata {
+  const contentType = String(headers['content-type']);
+  return {
+    charset: /charset="?([\w-]+)/i.exec(contentType)?.[1] ?? null,
+    validators: {
+      etag: headers.etag ?? null,
+      lastModified: headers['last-modified'] ?? null,
+    },
+    serverAddress: request.socket.remoteAddress,
+  };
+}
+
+/** Streams the response to `filePath`. Resolves to null if the server confirms `validators`. */
 export async function downloadFile(
-  location: string,
+  request: SourceRequest,
   filePath: string,
-  limits: SourceLimits,
-  validators: CacheValidators | null,
 ): Promise<DownloadMetadata | null> {
-  const monitor = startDownloadMonitor(limits);
+  const monitor = startDownloadMonitor(request.limits);
   try {
-    const response = await fetch(createRequest(location, validators), {
-      signal: monitor.signal,
-    });
-    const { status, headers } = response;
-    if (status === 304 && validators) {
+    const response = await sendRequest(request, monitor.signal);
+    const { status, headers, data } = response;
+    if (status === 304 && request.validators) {
       return null;
     }
     if (status !== 200) {
       throw new Error(`HTTP status ${status}`);
     }
     assertSizeWithinLimit(
-      Number(headers.get('content-length')),
-      limits.maxBytes,
+      Number(headers['content-length']),
+      request.limits.maxBytes,
     );
-    await pipeline(
-      monitor.countBytes(response.body),
-      createWriteStream(filePath),
-    );
-    return {
-      charset:
-        /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1] ??
-        null,
-      validators: {
-        etag: headers.get('etag'),
-        lastModified: headers.get('last-modified'),
-      },
-    };
+    const metadata = getMetadata(response);
+    await pipeline(monitor.countBytes(data), createWriteStream(filePath));
+    return metadata;
   } catch (error) {
-    // fetch reports every network failure as "fetch failed", with the detail in `cause`.
-    const detail = error instanceof Error && error.cause ? error.cause : error;
-    throw new Error(`the download failed: ${getErrorMessage(detail)}`, {
-      cause: error,
-    });
+    // axios reports a timeout of the monitor as "canceled".
+    const message = `the download failed: ${getErrorMessage(monitor.signal.reason ?? error)}`;
+    throw monitor.signal.aborted
+      ? new DownloadTimeoutError(message, { cause: error })
+      : new Error(message, { cause: error });
   } finally {
     monitor.stopMonitoring();
   }

@@ -2,22 +2,14 @@ import { isWebUrl } from '@cityvane/shared';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { CacheValidators } from '../../types/source.types';
 import { getErrorCode } from '../../utils/error.utils';
-import { downloadFile } from './source-download';
-import { assertSizeWithinLimit, type SourceLimits } from './source-limits';
+import type { DownloadMetadata, SourceRequest } from './source-download';
+import { assertSizeWithinLimit } from './source-limits';
 
 export interface SourceFile {
   filePath: string;
-  /** The charset of the HTTP response. */
-  charset: string | null;
-  validators: CacheValidators | null;
-}
-
-interface SourceFileRequest {
-  location: string;
-  limits: SourceLimits;
-  validators?: CacheValidators | null;
+  /** Null for a local file. */
+  download: DownloadMetadata | null;
 }
 
 /** Returns a value that changes when the file is written, created or deleted. */
@@ -51,22 +43,25 @@ export async function assertUsableFile(
  * the call, if the server confirms that `validators` are current.
  */
 export async function withSourceFile<Result>(
-  { location, limits, validators = null }: SourceFileRequest,
+  request: SourceRequest,
   operation: (file: SourceFile) => Promise<Result>,
 ): Promise<Result | null> {
+  const { location, limits } = request;
   if (!isWebUrl(location)) {
     await assertUsableFile(location, limits.maxBytes);
-    return operation({ filePath: location, charset: null, validators: null });
+    return operation({ filePath: location, download: null });
   }
+  // Loaded on demand, so that a sync of local files does not wait for the HTTP client.
+  const { downloadFile } = await import('./source-download');
   const directory = await mkdtemp(path.join(tmpdir(), 'cityvane-'));
   try {
     const filePath = path.join(directory, 'download');
-    const metadata = await downloadFile(location, filePath, limits, validators);
-    if (!metadata) {
+    const download = await downloadFile(request, filePath);
+    if (!download) {
       return null;
     }
     await assertUsableFile(filePath, limits.maxBytes);
-    return await operation({ filePath, ...metadata });
+    return await operation({ filePath, download });
   } finally {
     await rm(directory, { recursive: true, force: true });
   }

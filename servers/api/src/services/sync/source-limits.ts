@@ -23,7 +23,8 @@ const PLACES_TIMEOUTS = {
 };
 
 const LIMITS_BY_KIND: Record<SourceKind, SourceLimits> = {
-  places: { maxBytes: 200 * MEGABYTE, ...PLACES_TIMEOUTS },
+  // With MAX_PLACE_COUNT, this keeps an import within about 1 GB of memory.
+  places: { maxBytes: 100 * MEGABYTE, ...PLACES_TIMEOUTS },
   placeDetails: { maxBytes: 50 * MEGABYTE, ...FEED_TIMEOUTS },
   events: { maxBytes: 50 * MEGABYTE, ...FEED_TIMEOUTS },
   articles: { maxBytes: 5 * MEGABYTE, ...FEED_TIMEOUTS },

@@ -11,11 +11,11 @@ import type {
   SkippedRecord,
 } from '../../types/import.types';
 import type {
-  ImportCounts,
   SkipSummary,
   Source,
   SourceFingerprint,
   SourceOutcome,
+  SourceSuccess,
 } from '../../types/source.types';
 import { getErrorMessage } from '../../utils/error.utils';
 import { hashFile } from '../../utils/hash.utils';
@@ -37,8 +37,7 @@ export interface SyncContext extends CityTransaction, ImportSession {
   isForced: boolean;
 }
 
-interface SourceState extends ImportCounts {
-  status: 'imported' | 'unchanged';
+interface SourceState extends SourceSuccess {
   fingerprint: SourceFingerprint | null;
 }
 
@@ -59,11 +58,11 @@ function summarizeSkippedRecords(
 async function runImporter(
   { transaction, city, now, isForced }: SyncContext,
   { id: sourceId, kind, entry, location }: Source,
-  { filePath, charset }: SourceFile,
+  { filePath, download }: SourceFile,
 ): Promise<ImportResult> {
   const importSource = await loadImporter(kind);
   const decodeText = (bytes: Uint8Array): string =>
-    decodeSourceText(bytes, entry.encoding ?? charset);
+    decodeSourceText(bytes, entry.encoding ?? download?.charset ?? null);
   const readText = async (): Promise<string> =>
     decodeText(await readFile(filePath));
   return importSource({
@@ -72,6 +71,7 @@ async function runImporter(
     sourceId,
     entry,
     location,
+    serverAddress: download?.serverAddress ?? null,
     filePath,
     readText,
     decodeText,
@@ -97,7 +97,7 @@ async function importIfChanged(
   };
 
   async function importFile(file: SourceFile): Promise<SourceState> {
-    const { validators } = file;
+    const validators = file.download?.validators ?? null;
     const contentHash = await hashFile(file.filePath);
     if (fingerprint?.contentHash === contentHash) {
       return { ...unchangedState, fingerprint: { ...fingerprint, validators } };
@@ -111,6 +111,7 @@ async function importIfChanged(
       status: 'imported',
       importedCount: result.importedCount,
       skipSummaries: summarizeSkippedRecords(result.skippedRecords),
+      ignoredColumns: result.ignoredColumns,
       fingerprint: result.isIncomplete
         ? null
         : { contentHash, contextHash, fileVersions, validators },

@@ -25,7 +25,7 @@ export function decodeSourceText(
     ).replaceAll('\0', '');
   } catch (error) {
     throw new Error(
-      `the file is not valid ${encoding} text; if it is text in another encoding, name that in the source's "encoding" key, such as "encoding: windows-1252"`,
+      `the file is not valid ${encoding} text; unpack an archive, save a spreadsheet as CSV, or name another encoding in the source's "encoding" key, such as "encoding: windows-1252"`,
       { cause: error },
     );
   }
