@@ -1,8 +1,7 @@
 import type { Pool } from 'pg';
 import { listNearestForecastHours } from '../db/repositories/forecast.repository';
 import type { WeatherProvider } from '../types/dependency.types';
-
-const MAX_FORECAST_DISTANCE_M = 50_000;
+import { MAX_FORECAST_DISTANCE_M } from '../utils/forecast.utils';
 
 /** Reads the forecasts that the operator's weather sources supplied. */
 export function createStoredWeatherProvider(database: Pool): WeatherProvider {

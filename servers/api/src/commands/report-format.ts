@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { GuideRefreshResult } from '../services/guide-generation.service';
+import { describeIgnoredColumn } from '../services/sync/record-validation';
 import type {
   ImportCounts,
   SkipSummary,
@@ -25,7 +26,7 @@ function formatSkipSummary({
 }: SkipSummary): string {
   const examples =
     count > exampleLabels.length ? [...exampleLabels, '…'] : exampleLabels;
-  return `    ${formatCount(count)} × ${reason} (${examples.join(', ')})`;
+  return `    ${formatCount(count)} × ${reason} (${examples.join('; ')})`;
 }
 
 export function formatSourceReport(report: SourceReport): string {
@@ -41,6 +42,9 @@ export function formatSourceReport(report: SourceReport): string {
       return [
         `${heading}: ${formatImportCounts(report)}`,
         ...report.skipSummaries.map(formatSkipSummary),
+        ...(report.ignoredColumns ?? []).map(
+          name => `    ${describeIgnoredColumn(name)}`,
+        ),
       ].join('\n');
   }
 }

@@ -16,6 +16,7 @@ import {
   refreshCityGuide,
   type GuideRefreshResult,
 } from './guide-generation.service';
+import { assertMostPlacesCovered } from './place-import/removal-guard';
 import { readCityFile } from './sync/city-file-reader';
 import { syncSourceList } from './sync/source-list-sync';
 import { syncSource, type SyncContext } from './sync/source-sync';
@@ -47,6 +48,9 @@ async function syncCityFile(
   onProgress: SyncOptions['onProgress'],
 ): Promise<SourceReport[]> {
   const { city, aliases, sources } = cityFile;
+  if (!context.isForced) {
+    await assertMostPlacesCovered(context.transaction, city);
+  }
   await upsertCity(
     context.transaction,
     city,

@@ -9,14 +9,11 @@ import {
 } from '../db/repositories/event-import.repository';
 import { UNLISTED_REASONS } from '../parsers/events/event-feed';
 import { parseEventFeed } from '../parsers/events/event-feed.parser';
-import {
-  parseWebUrl,
-  summarizeDescription,
-} from '../parsers/events/event-text';
+import { findPriceInText } from '../parsers/events/event-price';
+import { summarizeDescription } from '../parsers/events/event-text';
 import type { EventSourceEntry } from '../types/city.types';
 import type { EventFeed, FeedEvent, SourceEvent } from '../types/event.types';
 import type { SourceImporter } from '../types/import.types';
-import { findPriceInText } from '../parsers/events/event-price';
 import { categorizeEvent } from './events/event-category';
 import {
   findUnlistedReason,
@@ -24,24 +21,21 @@ import {
 } from './events/event-listing';
 import { locateEvents } from './events/event-location';
 import { mergeEvents } from './events/event-merge';
+import { assertAnyUsableRecord } from './sync/record-validation';
 
 const RECURRENCE_HORIZON_MS = 400 * DAY_MS;
 
 /** `referenceTime` may select an earlier hour of today. */
 const RETENTION_MS = DAY_MS;
 
-/** A feed whose records are all broken has changed its format, and must not erase its events. */
-function assertAnyReadable({ events, skippedRecords }: EventFeed): void {
-  const [firstRecord] = skippedRecords;
+/** A cancelled or private event is not listed, but shows that the feed is readable. */
+function countReadableRecords({ events, skippedRecords }: EventFeed): number {
   const unlistedReasons = Object.values(UNLISTED_REASONS);
-  const hasReadableRecord =
-    events.length > 0 ||
-    skippedRecords.some(({ reason }) => unlistedReasons.includes(reason));
-  if (firstRecord && !hasReadableRecord) {
-    throw new Error(
-      `no event in the feed is valid; "${firstRecord.label}": ${firstRecord.reason}`,
-    );
-  }
+  return (
+    events.length +
+    skippedRecords.filter(({ reason }) => unlistedReasons.includes(reason))
+      .length
+  );
 }
 
 function toSourceEvent(
@@ -60,7 +54,7 @@ function toSourceEvent(
     description: summarizeDescription(description, title),
     priceText: event.priceText ?? findPriceInText(description),
     sourceName: entry.name,
-    sourceUrl: event.url ?? parseWebUrl(entry.url ?? '') ?? '',
+    sourceUrl: event.url ?? entry.url ?? '',
     sourceVenue: entry.venue ?? null,
   };
 }
@@ -87,7 +81,7 @@ export const importEvents: SourceImporter<EventSourceEntry> = async context => {
     to: new Date(now.getTime() + RECURRENCE_HORIZON_MS),
   };
   const feed = await parseEventFeed(context, range);
-  assertAnyReadable(feed);
+  assertAnyUsableRecord(countReadableRecords(feed), feed);
 
   const records: SourceEvent[] = [];
   const skippedRecords = [...feed.skippedRecords];
@@ -101,5 +95,9 @@ export const importEvents: SourceImporter<EventSourceEntry> = async context => {
   }
   await replaceSourceEvents(transaction, sourceId, records);
   await publishCityEvents(transaction, city.key);
-  return { importedCount: records.length, skippedRecords };
+  return {
+    importedCount: records.length,
+    skippedRecords,
+    ignoredColumns: feed.ignoredColumns,
+  };
 };

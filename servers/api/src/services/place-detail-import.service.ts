@@ -14,9 +14,16 @@ import { resolvePlaceIds } from '../db/repositories/place-record.repository';
 import {
   parsePlaceDetails,
   type PlaceDetailRow,
+  type PlaceDetailTable,
 } from '../parsers/place-details/place-details.parser';
-import type { SkippedRecord, SourceImporter } from '../types/import.types';
+import type { SourceEntry } from '../types/city.types';
+import type {
+  ImportContext,
+  SkippedRecord,
+  SourceImporter,
+} from '../types/import.types';
 import { storePhotos, type PhotoResult } from './place-import/photo-store';
+import { assertAnyUsableRecord } from './sync/record-validation';
 
 type PhotoResults = Map<string | null, PhotoResult>;
 
@@ -79,11 +86,17 @@ async function replacePlaceDetails(
   );
 }
 
-export const importPlaceDetails: SourceImporter = async context => {
-  const { transaction, city, sourceId } = context;
-  const { rows: parsedRows, skippedRecords } = parsePlaceDetails(
-    await context.readText(),
-  );
+/** Returns the rows of listed places, each with the id under which its place is listed. */
+async function readDetailTable({
+  transaction,
+  city,
+  readText,
+}: ImportContext<SourceEntry>): Promise<PlaceDetailTable> {
+  const {
+    rows: parsedRows,
+    skippedRecords,
+    ignoredColumns,
+  } = parsePlaceDetails(await readText());
   const listedIds = await resolvePlaceIds(
     transaction,
     city.key,
@@ -101,6 +114,14 @@ export const importPlaceDetails: SourceImporter = async context => {
       });
     }
   }
+  return { rows, skippedRecords, ignoredColumns };
+}
+
+export const importPlaceDetails: SourceImporter = async context => {
+  const { transaction, sourceId } = context;
+  const { rows, skippedRecords, ignoredColumns } =
+    await readDetailTable(context);
+  assertAnyUsableRecord(rows.length, { skippedRecords, ignoredColumns });
 
   const photoResults: PhotoResults = await storePhotos(
     context,
@@ -125,6 +146,7 @@ export const importPlaceDetails: SourceImporter = async context => {
     skippedRecords: skippedRecords.concat(
       listPhotoFailures(rows, photoResults),
     ),
+    ignoredColumns,
     fileVersions: Object.fromEntries(
       files.map(({ path, version }) => [path, version]),
     ),

@@ -18,6 +18,7 @@ import type { PlaceCollection } from '../types/place-import.types';
 import { publishPlaces } from './place-import/place-publication';
 import { assertMostPlacesRemain } from './place-import/removal-guard';
 import type { Venue } from './place-import/venue-merge';
+import { assertAnyUsableRecord } from './sync/record-validation';
 
 function listDuplicateRecords(
   venues: Venue[],
@@ -48,6 +49,11 @@ async function readPlaces({
 export const importPlaces: SourceImporter = async context => {
   const { transaction, city, sourceId } = context;
   const { places, neighbourhoods, skippedRecords } = await readPlaces(context);
+  if (!context.isForced) {
+    assertAnyUsableRecord(places.length + neighbourhoods.length, {
+      skippedRecords,
+    });
+  }
 
   await lockPlaces(transaction);
   await deleteNeighbourhoods(transaction, [sourceId]);

@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { findCity } from '../../db/repositories/city.repository';
 import {
   createCityDirectory,
   createFeature,
@@ -7,6 +8,7 @@ import {
   toEntries,
   toGeoJson,
 } from '../helpers/city-directory';
+import { VIENNA_CENTER } from '../helpers/row-builders';
 import { setUpDatabase } from '../helpers/test-database';
 
 const { database } = await setUpDatabase();
@@ -66,6 +68,33 @@ describe('a sync', () => {
       places: [{ source: 'a.json', encoding: 'latin1' }],
     });
     expect(await listPlaceRows(database)).toMatchObject([{ name: 'Süß' }]);
+  });
+
+  test("reports an event table's unknown columns", async () => {
+    const files = {
+      'events.csv': 'title,startsAt,Location\nGala,2027-03-01,Loft\n',
+    };
+    const [report] = await createCityDirectory(database, files).syncSources({
+      events: SOURCES.events,
+    });
+    expect(report.ignoredColumns).toEqual(['Location']);
+  });
+
+  test('refuses a forecast that applies nowhere in the city', async () => {
+    const forecast = {
+      latitude: VIENNA_CENTER.lat,
+      longitude: -VIENNA_CENTER.lng,
+      hourly: {
+        time: ['2027-02-03T12:00'],
+        temperature_2m: [4],
+        weather_code: [0],
+      },
+    };
+    const files = { 'forecast.json': JSON.stringify(forecast) };
+    const [report] = await createCityDirectory(database, files).syncSources({
+      weather: toEntries('forecast.json'),
+    });
+    expect(report.error).toContain('the forecast is for 48.2082, -16.3738');
   });
 
   test('names an invalid city file', async () => {
@@ -154,6 +183,38 @@ describe('a second sync', () => {
     const city = await createSyncedCity(SOURCES);
     const reports = await city.syncSources(SOURCES, { isForced: true });
     expect(listStatuses(reports)).toEqual(['imported', 'imported', 'imported']);
+  });
+});
+
+describe('a mistyped center', () => {
+  const SETTINGS = {
+    places: toEntries('a.json'),
+    center: { lat: VIENNA_CENTER.lng, lng: VIENNA_CENTER.lat },
+  };
+
+  test('fails the places source of a new city', async () => {
+    const [report] = await createCityDirectory(database, FILES).syncSources(
+      SETTINGS,
+    );
+    expect(report.error).toBe(
+      'the file has no usable record: outside radiusKm of center (node/1)',
+    );
+  });
+
+  test('leaves a loaded city where it is', async () => {
+    const city = await createSyncedCity();
+
+    await expect(city.syncSources(SETTINGS)).rejects.toThrow(
+      'center and radiusKm exclude 3 of the 3 places',
+    );
+
+    expect(await findCity(database, 'vienna')).toMatchObject(VIENNA_CENTER);
+  });
+
+  test('moves the city when forced', async () => {
+    const city = await createSyncedCity();
+    await city.syncSources(SETTINGS, { isForced: true });
+    expect(await findCity(database, 'vienna')).toMatchObject(SETTINGS.center);
   });
 });
 

@@ -102,7 +102,7 @@ test.each([
   ['the feed is truncated', `BEGIN:VCALENDAR\r\n${createVevent()}`],
   ['the feed is empty', ''],
   [
-    'no event in the feed is valid',
+    'no usable record: DTSTART is not a valid date or time (Gala)',
     createCalendar(createVevent('DTSTART:soon')),
   ],
 ])('an unusable feed is refused with "%s"', async (message, content) => {
@@ -244,7 +244,7 @@ test.each([
           );
 
           expect(outcome).toMatch(
-            /^(imported|the (feed|source|CSV|JSON) |no event |line \d|Quote Not Closed|Invalid Closing Quote)/,
+            /^(imported|the (file|feed|source|CSV|JSON) |line \d|Quote Not Closed|Invalid Closing Quote)/,
           );
         },
       ),

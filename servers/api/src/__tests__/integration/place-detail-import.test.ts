@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { formatSourceReport } from '../../commands/report-format';
 import {
   createCityDirectory,
   createFeature,
@@ -96,6 +97,25 @@ describe('ratings and prices', () => {
       importedCount: 1,
       skipSummaries: [{ reason, count: 1 }],
     });
+  });
+
+  test('in a misspelled column are reported as ignored', async () => {
+    const report = await createCity().syncDetails(
+      'placeId,rating,prize\nnode/1,8,2\n',
+    );
+    expect(formatSourceReport(report)).toContain(
+      'ignored the unknown column "prize"',
+    );
+  });
+
+  test('stay when no row of the next file is usable', async () => {
+    const city = createCity();
+    await city.syncDetails('placeId,rating\nnode/1,8\n');
+
+    const report = await city.syncDetails('placeId,ratings\nnode/1,9\n');
+
+    expect(report.error).toContain('ignored the unknown column "ratings"');
+    expect(await getPlace()).toMatchObject({ rating: 8 });
   });
 
   test('are stored or deliberately rejected for any mutated file', async () => {

@@ -26,6 +26,12 @@ export interface PlaceDetailRow {
   photoSourceUrl: string | null;
 }
 
+export interface PlaceDetailTable {
+  rows: PlaceDetailRow[];
+  skippedRecords: SkippedRecord[];
+  ignoredColumns: string[];
+}
+
 function parseRating(text: string): number | null {
   const rating = parseDecimal(text);
   return rating !== null && rating >= 0 && rating <= 10 ? rating : null;
@@ -68,15 +74,12 @@ function toDetailRow({ lineNumber, values }: CsvRow<Column>): PlaceDetailRow {
   };
 }
 
-export function parsePlaceDetails(text: string): {
-  rows: PlaceDetailRow[];
-  skippedRecords: SkippedRecord[];
-} {
+export function parsePlaceDetails(text: string): PlaceDetailTable {
   const table = parseCsvTable<Column>(text, {
     requiredColumns: ['placeId'],
     optionalColumns: OPTIONAL_COLUMNS,
   });
-  const { skippedRecords } = table;
+  const { skippedRecords, ignoredColumns } = table;
   const rows: PlaceDetailRow[] = [];
   for (const row of table.rows) {
     const reason = findSkipReason(row.values);
@@ -86,5 +89,5 @@ export function parsePlaceDetails(text: string): {
       rows.push(toDetailRow(row));
     }
   }
-  return { rows, skippedRecords };
+  return { rows, skippedRecords, ignoredColumns };
 }

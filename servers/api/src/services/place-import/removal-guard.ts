@@ -1,5 +1,9 @@
 import type { PoolClient } from 'pg';
-import { filterListedIds } from '../../db/repositories/place-import.repository';
+import {
+  countPlacesByCoverage,
+  filterListedIds,
+} from '../../db/repositories/place-import.repository';
+import type { City } from '../../types/city.types';
 
 /** A broken export or a wrong path is likelier than the closure of half of a city. */
 export async function assertMostPlacesRemain(
@@ -11,6 +15,22 @@ export async function assertMostPlacesRemain(
   if (removedCount > remainingIds.length) {
     throw new Error(
       `this would remove ${removedCount} of ${previousPlaceIds.length} places, more than half; run sync-city with --force to accept that`,
+    );
+  }
+}
+
+/** A mistyped `center` or `radiusKm`, or another city's `key`, would move the city off its places. */
+export async function assertMostPlacesCovered(
+  transaction: PoolClient,
+  city: City,
+): Promise<void> {
+  const { insideCount, outsideCount } = await countPlacesByCoverage(
+    transaction,
+    city,
+  );
+  if (outsideCount > insideCount) {
+    throw new Error(
+      `Nothing was changed: center and radiusKm exclude ${outsideCount} of the ${insideCount + outsideCount} places of "${city.key}". Correct the city file, or run sync-city with --force to move the city.`,
     );
   }
 }
