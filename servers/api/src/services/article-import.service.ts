@@ -18,14 +18,14 @@ export const importArticle: SourceImporter<ArticleSourceEntry> = async ({
   const passages = parseArticle(await readText());
   if (!passages.some(hasGuideTopic)) {
     throw new Error(
-      'The article has no text under an English wikitext heading that the guide uses, such as ==History==, ==See== or ==Eat==',
+      'the article has no text under an English wikitext heading that the guide uses, such as ==History==, ==See== or ==Eat==',
     );
   }
   // A cut between two sentences leaves valid wikitext, so only the size reveals it.
   const previousCount = await countArticlePassages(transaction, sourceId);
   if (passages.length < previousCount / 2 && !isForced) {
     throw new Error(
-      `The article may be truncated: it has ${passages.length} passages, down from ${previousCount}; --force accepts it`,
+      `the article may be truncated: it has ${passages.length} passages, down from ${previousCount}; --force accepts it`,
     );
   }
   const { name, url, license = null } = entry;

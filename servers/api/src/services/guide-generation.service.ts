@@ -5,7 +5,12 @@ import {
   type GuideSectionKey,
 } from '@cityvane/shared';
 import { compact } from 'es-toolkit';
-import { runInTransaction, type Queryable } from '../db/database';
+import type { PoolClient } from 'pg';
+import {
+  acquireTransactionLock,
+  runInTransaction,
+  type Queryable,
+} from '../db/database';
 import { findCity, listCities } from '../db/repositories/city.repository';
 import { hashCityEvents } from '../db/repositories/guide-event.repository';
 import {
@@ -15,7 +20,6 @@ import {
 } from '../db/repositories/guide-source.repository';
 import {
   deleteOtherGuideSections,
-  lockGuide,
   saveGuideRefresh,
   saveGuideSection,
 } from '../db/repositories/guide.repository';
@@ -99,11 +103,11 @@ function getExpiryThreshold(
 
 /** Resolves to the error of a source that leaves the guide out of date, else to null. */
 async function updateGuide(
-  transaction: Queryable,
+  transaction: PoolClient,
   cityKey: string,
   now: Date,
 ): Promise<string | null> {
-  await lockGuide(transaction, cityKey);
+  await acquireTransactionLock(transaction, `guide ${cityKey}`);
   const city = await findCity(transaction, cityKey);
   if (!city) {
     throw new Error(`No city has the key "${cityKey}"`);

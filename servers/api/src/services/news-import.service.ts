@@ -29,7 +29,7 @@ export const importNews: SourceImporter<NewsSourceEntry> = async ({
   const [firstHeadline] = headlines;
   if (!firstHeadline) {
     throw new Error(
-      'The news feed has no item with a title and an http or https link',
+      'the news feed has no item with a title and an http or https link',
     );
   }
   // `location` is never credited: it can be a file path, or a URL with an access key.

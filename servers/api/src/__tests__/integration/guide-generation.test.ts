@@ -170,24 +170,24 @@ describe('a later refresh', () => {
   });
 
   test('is stale while an article fails to import', async () => {
-    await setArticleError('The article is empty');
+    await setArticleError('the article is empty');
 
     expect(
       await refreshCityGuide(createDependencies(1), 'vienna'),
     ).toMatchObject({
       status: 'stale',
-      error: 'Wikivoyage: The article is empty',
+      error: 'Wikivoyage: the article is empty',
     });
   });
 
   test('keeps the date of an expired section whose source fails', async () => {
-    await setArticleError('The article is empty');
+    await setArticleError('the article is empty');
 
     expect(listUpdatedKeys(await refreshAfterDays(91))).toEqual(['news']);
   });
 
   test('is fresh again once the source recovers', async () => {
-    await setArticleError('The article is empty');
+    await setArticleError('the article is empty');
     await refreshAfterDays(1);
     await setArticleError(null);
 

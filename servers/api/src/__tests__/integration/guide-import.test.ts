@@ -67,7 +67,7 @@ describe('importArticle', () => {
   test('refuses a mutated article by its cause, or quotes it without markup', async () => {
     await checkMutations(ARTICLE_TEXT, async text => {
       await importArticleText(text, { isForced: true }).catch(error =>
-        expect(error.message).toMatch(/^The article /),
+        expect(error.message).toMatch(/^the article /),
       );
 
       const articles = await listGuideDocuments(database, 'vienna', 'articles');
@@ -115,7 +115,7 @@ describe('importNews', () => {
   test('refuses a mutated feed by its cause, or stores web links only', async () => {
     await checkMutations(NEWS_TEXT, async text => {
       await importNewsText(text).catch(error =>
-        expect(error.message).toMatch(/^The news feed /),
+        expect(error.message).toMatch(/^the news feed /),
       );
 
       const feeds = await listGuideDocuments(database, 'vienna', 'news');

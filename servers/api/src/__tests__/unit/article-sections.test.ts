@@ -177,3 +177,36 @@ describe('curiosities', () => {
     expect(curiosities.items).toEqual([]);
   });
 });
+
+describe('a listing in note form', () => {
+  test.each([
+    [
+      'A stone fort on the quay, with a moat.',
+      'Keep is a stone fort on the quay, with a moat.',
+    ],
+    [
+      'The fort has a moat and a tower. Weekends only for now.',
+      'The fort has a moat and a tower.',
+    ],
+  ])('"%s" is quoted as "%s"', (text, expected) => {
+    const sections = generateSections(`==See==\n* '''Keep''': ${text}`);
+
+    expect(listTexts(sections.things_to_do)).toEqual([expected]);
+  });
+
+  test.each([
+    'A ferry runs to the fort every hour.',
+    'A fire destroyed the tower of the fort.',
+    'A visit to the fort is worth the climb.',
+  ])('gets no second subject in "%s"', text => {
+    const sections = generateSections(`==See==\n* '''Keep''': ${text}`);
+
+    expect(listTexts(sections.things_to_do)).toEqual([text]);
+  });
+});
+
+test("a period's heading is titled as history", () => {
+  const { culture } = generateSections(`==History==\n===Modern===\n${OPENING}`);
+
+  expect(listTitles(culture)).toEqual(['History: Modern']);
+});

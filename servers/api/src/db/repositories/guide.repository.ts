@@ -32,17 +32,6 @@ export async function findGuide(
   return rows[0] ?? null;
 }
 
-/** Makes other refreshes of the city's guide wait until `transaction` ends. */
-export async function lockGuide(
-  transaction: Queryable,
-  cityKey: string,
-): Promise<void> {
-  await transaction.query(
-    `SELECT pg_advisory_xact_lock(hashtext('guide'), hashtext($1))`,
-    [cityKey],
-  );
-}
-
 /** Writes `section` if it is new, has changed or dates from before `expiredBefore`. */
 export async function saveGuideSection(
   database: Queryable,

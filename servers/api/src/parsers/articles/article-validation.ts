@@ -21,15 +21,15 @@ function getTemplateDepth(wikitext: string): number {
 
 function assertWithinLimits(wikitext: string): void {
   if (wikitext.length > MAX_ARTICLE_LENGTH) {
-    throw new Error(`The article exceeds ${MAX_ARTICLE_LENGTH} characters`);
+    throw new Error(`the article exceeds ${MAX_ARTICLE_LENGTH} characters`);
   }
   if (wikitext.split('\n').some(line => line.length > MAX_LINE_LENGTH)) {
     throw new Error(
-      `The article has a line of over ${MAX_LINE_LENGTH} characters`,
+      `the article has a line of over ${MAX_LINE_LENGTH} characters`,
     );
   }
   if (getTemplateDepth(wikitext) > MAX_TEMPLATE_DEPTH) {
-    throw new Error(`The article nests over ${MAX_TEMPLATE_DEPTH} templates`);
+    throw new Error(`the article nests over ${MAX_TEMPLATE_DEPTH} templates`);
   }
 }
 
@@ -52,22 +52,22 @@ function describeTruncation(wikitext: string): string | null {
 export function assertCompleteWikitext(source: string): void {
   const wikitext = source.trim();
   if (wikitext === '') {
-    throw new Error('The article is empty');
+    throw new Error('the article is empty');
   }
   if (/^(<(!doctype|\?xml|html|head|body|mediawiki)|\{\s*")/i.test(wikitext)) {
     throw new Error(
-      'The article is HTML, XML or JSON, not wikitext; a wiki serves wikitext with ?action=raw',
+      'the article is HTML, XML or JSON, not wikitext; a wiki serves wikitext with ?action=raw',
     );
   }
   const redirect = /^#redirect\s*:?\s*\[\[([^\]]*)/i.exec(wikitext);
   if (redirect) {
     throw new Error(
-      `The article is a redirect to "${redirect[1]}"; use that page as the source`,
+      `the article is a redirect to "${redirect[1]}"; use that page as the source`,
     );
   }
   assertWithinLimits(wikitext);
   const truncation = describeTruncation(wikitext);
   if (truncation) {
-    throw new Error(`The article is truncated: ${truncation}`);
+    throw new Error(`the article is truncated: ${truncation}`);
   }
 }

@@ -18,18 +18,18 @@ interface ParsedNewsFeed {
 
 function readFeed(text: string): AnyFeed {
   if (text.trim() === '') {
-    throw new Error('The news feed is empty');
+    throw new Error('the news feed is empty');
   }
   if (/^\s*<(!doctype html|html)/i.test(text)) {
-    throw new Error('The news feed is an HTML page, not RSS or Atom');
+    throw new Error('the news feed is an HTML page, not RSS or Atom');
   }
   try {
     return parseFeed(text);
   } catch (error) {
     throw new Error(
       error instanceof DetectError
-        ? 'The news feed is not RSS or Atom'
-        : 'The news feed is truncated or is not well-formed XML',
+        ? 'the news feed is not RSS or Atom'
+        : 'the news feed is truncated or is not well-formed XML',
       { cause: error },
     );
   }
@@ -78,7 +78,7 @@ function normalizeFeed({ format, feed }: AnyFeed): {
         })),
       };
     case 'json':
-      throw new Error('The news feed is a JSON Feed, not RSS or Atom');
+      throw new Error('the news feed is a JSON Feed, not RSS or Atom');
   }
 }
 
@@ -122,7 +122,7 @@ export function parseNewsFeed(text: string, location: string): ParsedNewsFeed {
   // feedsmith accepts a document that is cut between two elements.
   if (!/<\/(\w+:)?(rss|feed|rdf)\s*>/i.test(text)) {
     throw new Error(
-      'The news feed is truncated: its root element is not closed',
+      'the news feed is truncated: its root element is not closed',
     );
   }
   const feedUrl = isWebUrl(location) ? location : undefined;

@@ -16,6 +16,7 @@ import {
   isSelfContained,
   reportsClosure,
 } from './sentence-rules';
+import { completeSentences, mayBeFragment } from './sentence-fragments';
 import { scoreAppeal } from './text-scores';
 
 const MAX_TITLE_LENGTH = 80;
@@ -24,6 +25,7 @@ const MIN_LAST_SENTENCE_WORD_COUNT = 4;
 /** Writers put what matters most first under a heading. */
 const FIRST_UNDER_HEADING_BONUS = 1;
 const REPEATED_HEADING_PENALTY = 1;
+const FRAGMENT_PENALTY = 2;
 const TEXT_LENGTHS = {
   paragraph: { min: 40, max: 420 },
   entry: { min: 20, max: 300 },
@@ -70,14 +72,24 @@ export function extractOpening(
       (index === 0 ||
         passage.sentences.slice(0, index + 1).join(' ').length <= max),
   );
-  const sentences = dropRightWhile(quotableSentences, isWeakEnding);
   const title = passage.title ?? '';
+  const isListing = passage.kind === 'entry' && passage.hasLeadingTitle;
+  const sentences = dropRightWhile(
+    isListing ? completeSentences(title, quotableSentences) : quotableSentences,
+    isWeakEnding,
+  );
   const isReadable =
     sentences.join(' ').length >= min &&
     title.length <= MAX_TITLE_LENGTH &&
     isCleanText(title) &&
     isSelfContained(sentences[0] ?? '', passage.hasLeadingTitle);
   return isReadable ? [{ ...passage, sentences }] : [];
+}
+
+function scoreExcerpt({ kind, title, headings, sentences }: Excerpt): number {
+  const hasFragment = kind === 'entry' && sentences.some(mayBeFragment);
+  const text = [title ?? headings.at(-1), ...sentences].join(' ');
+  return scoreAppeal(text) - (hasFragment ? FRAGMENT_PENALTY : 0);
 }
 
 /** Scores the excerpts under one heading. Each one after the best loses, so headings vary. */
@@ -87,11 +99,7 @@ function scoreHeadingGroup(
   const scored = excerpts.map((excerpt, index) => ({
     excerpt,
     score:
-      scoreAppeal(
-        [excerpt.title ?? excerpt.headings.at(-1), ...excerpt.sentences].join(
-          ' ',
-        ),
-      ) + (index === 0 ? FIRST_UNDER_HEADING_BONUS : 0),
+      scoreExcerpt(excerpt) + (index === 0 ? FIRST_UNDER_HEADING_BONUS : 0),
   }));
   return orderBy(scored, ['score'], ['desc']).map(
     ({ excerpt, score }, rank) => ({

@@ -80,6 +80,13 @@ function selectPart(
     : selectBestExcerpts(candidates, count);
 }
 
+/** A period's heading, such as "Modern" or "Since 1945", says nothing without its topic. */
+function formatHeadingTitle(heading: string, topic: Topic): string {
+  return topic === 'history' && !/history/i.test(heading)
+    ? `History: ${heading}`
+    : (HEADING_TITLES.get(heading) ?? heading);
+}
+
 /** Titles a paragraph with its heading where it would read as part of the item above it. */
 function addHeadingTitles(excerpts: Excerpt[]): Excerpt[] {
   return excerpts.map((excerpt, index) => {
@@ -92,7 +99,7 @@ function addHeadingTitles(excerpts: Excerpt[]): Excerpt[] {
       heading &&
       needsTitle &&
       isCleanText(heading)
-      ? { ...excerpt, title: HEADING_TITLES.get(heading) ?? heading }
+      ? { ...excerpt, title: formatHeadingTitle(heading, excerpt.topic) }
       : excerpt;
   });
 }

@@ -8,6 +8,7 @@ const UNQUOTABLE_PATTERNS = Object.values({
   missingText: new RegExp(MISSING_TEXT_MARKER),
   gap: /\b(?:the|an?|and|or|than|approximately)[,.;](?: |$)|, ?[,.]|\b(?:the|of|is) (?:and|of)\b/,
   markup: /[[\]{}|<>=*#_]|&\w+;|\b(?:File|Image|Category):/,
+  strayQuote: /\p{L}"\p{L}/u,
   ellipsis: /\.\.\.|…/,
   contactDetails: /https?:|www\.|@|\+\d[\d ()-]{6}/,
   pageReference:

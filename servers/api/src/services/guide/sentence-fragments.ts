@@ -1,0 +1,47 @@
+// Listings are often in note form: "A Baroque church with a dome. Trucks only for now."
+import { dropRightWhile, lowerFirst } from 'es-toolkit';
+
+/** A sentence that matches any of these has a finite verb. Some that match none have one too. */
+const CLAUSE_PATTERNS = Object.values({
+  auxiliary:
+    /\b(?:is|are|was|were|has|have|had|can|could|will|would|may|might|should|do|does|did|you|they)\b|\b(?:it|there|that)['’]s\b|n['’]t\b/i,
+  commonVerb:
+    /\S (?:offers?|includes?|contains?|serves?|sells?|lies?|sits?|makes?|takes?|gives?|comes?|attracts?|remains|hosts|holds|boasts|features|houses (?:an?|the)|became|began)\b/,
+  imperative:
+    /(?:^|, )(?:take|visit|head|go|try|check|see|look|learn|explore|enjoy|get|follow|catch|climb|walk|drive)\b/i,
+});
+const SUBORDINATE_CLAUSE = / (?:that|which|who|whose|where|if|when) [^,]*/g;
+
+/** A word that may be a verb by its ending, unless the word before it makes it a noun. */
+const POSSIBLE_VERB =
+  /(?<!\b(?:an?|An?|the|of|for|in|with|to|its|\d+)) \p{Ll}+(?:[^su ]s|ed)\b/u;
+
+/** Errs towards true, so it never decides alone that a sentence is rewritten. */
+export function mayBeFragment(sentence: string): boolean {
+  const mainClause = sentence.replace(SUBORDINATE_CLAUSE, '');
+  return !CLAUSE_PATTERNS.some(pattern => pattern.test(mainClause));
+}
+
+function isNounPhrase(sentence: string): boolean {
+  return (
+    /^An? /.test(sentence) &&
+    mayBeFragment(sentence) &&
+    !POSSIBLE_VERB.test(sentence.replace(SUBORDINATE_CLAUSE, ''))
+  );
+}
+
+/** Makes `title` the subject of an opening noun phrase, and drops the notes at the end. */
+export function completeSentences(
+  title: string,
+  sentences: string[],
+): string[] {
+  const [opening, ...laterSentences] = sentences;
+  if (!opening) {
+    return [];
+  }
+  const needsSubject = isNounPhrase(opening) && !title.endsWith('s');
+  return [
+    needsSubject ? `${title} is ${lowerFirst(opening)}` : opening,
+    ...dropRightWhile(laterSentences, mayBeFragment),
+  ];
+}
