@@ -1,11 +1,15 @@
 import { SECOND_MS } from '@cityvane/shared';
-import { withTimeout } from 'es-toolkit';
+import { compact, withTimeout } from 'es-toolkit';
+import {
+  listPurchases,
+  savePurchase,
+  summarizePurchases,
+  type Purchase,
+} from '../db/repositories/purchase.repository';
 import {
   deleteClaim,
   findSubscription,
   markProviderChecked,
-  savePurchase,
-  type ConfirmedPurchase,
 } from '../db/repositories/subscription.repository';
 import type { AppDependencies } from '../types/dependency.types';
 import type { SubscriptionRecord } from '../types/subscription.types';
@@ -23,9 +27,9 @@ type BillingDependencies = Pick<
 /** Resolves to null unless the provider confirms `providerRef` within the timeout. */
 async function fetchPurchase(
   { billingProvider, logger }: BillingDependencies,
-  providerRef: string | null,
-): Promise<ConfirmedPurchase | null> {
-  if (!billingProvider || providerRef === null) {
+  providerRef: string,
+): Promise<Purchase | null> {
+  if (!billingProvider) {
     return null;
   }
   try {
@@ -41,7 +45,7 @@ async function fetchPurchase(
   }
 }
 
-/** Stores the provider's state of the user's purchase and claim. Without an answer, both stay. */
+/** Stores the provider's state of the user's purchases and claim. Without an answer, each stays. */
 export async function syncSubscription(
   dependencies: BillingDependencies,
   userId: string,
@@ -52,16 +56,18 @@ export async function syncSubscription(
     return;
   }
   const checkedAt = clock.getCurrentTime();
-  const [currentPurchase, claimedPurchase] = await Promise.all([
-    fetchPurchase(dependencies, record.providerRef),
-    fetchPurchase(dependencies, record.claimedProviderRef),
+  const storedPurchases = await listPurchases(database, userId);
+  const providerRefs = compact([
+    ...storedPurchases.map(purchase => purchase.providerRef),
+    record.claimedProviderRef,
   ]);
-  if (currentPurchase) {
-    await savePurchase(database, userId, currentPurchase);
-  }
-  if (claimedPurchase) {
-    await savePurchase(database, userId, claimedPurchase);
-    await deleteClaim(database, userId, claimedPurchase.providerRef);
+  const purchases = await Promise.all(
+    providerRefs.map(providerRef => fetchPurchase(dependencies, providerRef)),
+  );
+  for (const purchase of compact(purchases)) {
+    await savePurchase(database, userId, purchase);
+    await summarizePurchases(database, userId);
+    await deleteClaim(database, userId, purchase.providerRef);
   }
   await markProviderChecked(database, userId, checkedAt);
 }

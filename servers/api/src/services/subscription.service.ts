@@ -1,10 +1,13 @@
 import type { PurchaseReceipt } from '@cityvane/shared';
 import { withTimeout } from 'es-toolkit';
 import {
-  extendGrant,
   findPurchaseOwnerId,
-  findSubscription,
+  listPurchases,
   markPurchaseCancelled,
+  summarizePurchases,
+} from '../db/repositories/purchase.repository';
+import {
+  extendGrant,
   saveClaim,
 } from '../db/repositories/subscription.repository';
 import type {
@@ -58,18 +61,11 @@ export async function submitReceipt(
   }
 }
 
-/** Stops the renewal and keeps the paid period. Has no effect without a renewing purchase. */
-export async function cancelSubscription(
+async function cancelPurchase(
   dependencies: AppDependencies,
-  userId: string,
+  providerRef: string,
 ): Promise<void> {
   const { database, logger } = dependencies;
-  await syncSubscription(dependencies, userId);
-  const record = await findSubscription(database, userId);
-  if (record?.status !== 'active' || record.providerRef === null) {
-    return;
-  }
-  const { providerRef } = record;
   const billingProvider = requireBillingProvider(dependencies);
   try {
     await withTimeout(
@@ -85,6 +81,22 @@ export async function cancelSubscription(
     );
   }
   await markPurchaseCancelled(database, providerRef);
+}
+
+/** Stops the renewal of each of the user's purchases, and keeps the paid periods. */
+export async function cancelSubscription(
+  dependencies: AppDependencies,
+  userId: string,
+): Promise<void> {
+  const { database } = dependencies;
+  await syncSubscription(dependencies, userId);
+  const purchases = await listPurchases(database, userId);
+  await Promise.all(
+    purchases
+      .filter(purchase => purchase.status === 'active')
+      .map(purchase => cancelPurchase(dependencies, purchase.providerRef)),
+  );
+  await summarizePurchases(database, userId);
 }
 
 /** Adds `dayCount` days after any running Premium, paid or granted, and returns the new end. */

@@ -22,6 +22,7 @@ export interface Mailer {
 
 export interface ProviderSubscription {
   plan: PlanId;
+  /** `active` while it renews. A refunded purchase is `cancelled`, with its period ended. */
   status: 'active' | 'cancelled';
   currentPeriodEnd: Date;
 }

@@ -6,7 +6,6 @@ export interface SubscriptionRecord {
   plan: PlanId | null;
   status: 'pending' | 'active' | 'cancelled' | null;
   currentPeriodEnd: Date | null;
-  providerRef: string | null;
   claimedPlan: PlanId | null;
   claimedProviderRef: string | null;
   claimedAt: Date | null;

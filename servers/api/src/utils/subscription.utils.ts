@@ -66,7 +66,7 @@ export function isProviderCheckDue(
   now: Date,
 ): boolean {
   const { currentPeriodEnd, providerCheckedAt } = record;
-  if (record.providerRef === null && record.claimedProviderRef === null) {
+  if (currentPeriodEnd === null && record.claimedProviderRef === null) {
     return false;
   }
   if (providerCheckedAt === null) {

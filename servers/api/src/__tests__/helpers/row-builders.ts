@@ -57,7 +57,6 @@ export async function insertPremiumUser(database, subscriptionColumns = {}) {
     plan: 'yearly',
     status: 'active',
     current_period_end: '2099-01-01T00:00:00Z',
-    provider_ref: randomUUID(),
     ...subscriptionColumns,
   });
   return user;

@@ -25,7 +25,6 @@ const USER_FACTORIES = {
       status: 'pending',
       plan: null,
       current_period_end: null,
-      provider_ref: null,
       claimed_plan: 'monthly',
       claimed_provider_ref: 'unconfirmed',
       claimed_at: TEST_TIME,

@@ -146,8 +146,11 @@ test('a subscription that renewed without a request counts as Premium', async ()
   const billingProvider = createBillingMock();
   const { runJob } = await setUpWorker({ billingProvider });
   await database.query(
-    `UPDATE subscriptions SET provider_ref = 'renewed', current_period_end = $1, provider_checked_at = $1`,
+    `UPDATE subscriptions SET current_period_end = $1, provider_checked_at = $1`,
     [TEST_TIME],
+  );
+  await database.query(
+    `INSERT INTO purchases SELECT 'renewed', user_id, plan, status, current_period_end FROM subscriptions`,
   );
   billingProvider.setPurchase('renewed');
 

@@ -34,11 +34,10 @@ CREATE TABLE sign_in_counters (
 -- The status that a client sees is derived from this row and the current time on each request.
 CREATE TABLE subscriptions (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  -- The next four columns hold the purchase that the billing provider confirmed.
+  -- The next three columns summarize the user's purchases, so that authentication reads one row.
   plan text CHECK (plan IN ('monthly', 'yearly')),
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'active', 'cancelled')),
   current_period_end timestamptz,
-  provider_ref text UNIQUE,
   -- The client's unconfirmed claim. It is not unique, so that it cannot block the real owner.
   claimed_plan text CHECK (claimed_plan IN ('monthly', 'yearly')),
   claimed_provider_ref text,
@@ -47,6 +46,17 @@ CREATE TABLE subscriptions (
   -- The end of an operator's grant, which the provider's answers do not change.
   granted_until timestamptz
 );
+
+-- The purchases that the billing provider confirmed. A user has several after buying in two stores.
+CREATE TABLE purchases (
+  provider_ref text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES subscriptions ON DELETE CASCADE,
+  plan text NOT NULL CHECK (plan IN ('monthly', 'yearly')),
+  status text NOT NULL CHECK (status IN ('active', 'cancelled')),
+  current_period_end timestamptz NOT NULL
+);
+
+CREATE INDEX purchases_user_id_index ON purchases (user_id);
 
 -- place_id has no foreign key in these tables: their rows outlive the place's listing.
 CREATE TABLE saved_places (

@@ -1,22 +1,13 @@
 import type { PurchaseReceipt } from '@cityvane/shared';
-import type { Pool } from 'pg';
-import type { ProviderSubscription } from '../../types/dependency.types';
 import type { SubscriptionRecord } from '../../types/subscription.types';
-import { getErrorCode } from '../../utils/error.utils';
 import type { Queryable } from '../database';
-
-const UNIQUE_VIOLATION = '23505';
 
 /** The columns of a SubscriptionRecord, for a query that joins `subscriptions USING (user_id)`. */
 export const SUBSCRIPTION_COLUMNS = `user_id AS "userId", plan, status,
-  current_period_end AS "currentPeriodEnd", provider_ref AS "providerRef",
+  current_period_end AS "currentPeriodEnd",
   claimed_plan AS "claimedPlan", claimed_provider_ref AS "claimedProviderRef",
   claimed_at AS "claimedAt", provider_checked_at AS "providerCheckedAt",
   granted_until AS "grantedUntil"`;
-
-export interface ConfirmedPurchase extends ProviderSubscription {
-  providerRef: string;
-}
 
 export async function findSubscription(
   database: Queryable,
@@ -27,17 +18,6 @@ export async function findSubscription(
     [userId],
   );
   return rows[0] ?? null;
-}
-
-export async function findPurchaseOwnerId(
-  database: Queryable,
-  providerRef: string,
-): Promise<string | null> {
-  const { rows } = await database.query<{ userId: string }>(
-    'SELECT user_id AS "userId" FROM subscriptions WHERE provider_ref = $1',
-    [providerRef],
-  );
-  return rows[0]?.userId ?? null;
 }
 
 export async function saveClaim(
@@ -67,30 +47,6 @@ export async function deleteClaim(
   );
 }
 
-/**
- * Updates the user's purchase, or replaces it with one that ends later. Has no effect if another
- * account owns `purchase`.
- */
-export async function savePurchase(
-  database: Pool,
-  userId: string,
-  purchase: ConfirmedPurchase,
-): Promise<void> {
-  const { providerRef, plan, status, currentPeriodEnd } = purchase;
-  try {
-    await database.query(
-      `UPDATE subscriptions SET provider_ref = $2, plan = $3, status = $4, current_period_end = $5
-       WHERE user_id = $1
-         AND (provider_ref = $2 OR current_period_end IS NULL OR current_period_end <= $5)`,
-      [userId, providerRef, plan, status, currentPeriodEnd],
-    );
-  } catch (error) {
-    if (getErrorCode(error) !== UNIQUE_VIOLATION) {
-      throw error;
-    }
-  }
-}
-
 export async function markProviderChecked(
   database: Queryable,
   userId: string,
@@ -99,16 +55,6 @@ export async function markProviderChecked(
   await database.query(
     'UPDATE subscriptions SET provider_checked_at = $2 WHERE user_id = $1',
     [userId, now],
-  );
-}
-
-export async function markPurchaseCancelled(
-  database: Queryable,
-  providerRef: string,
-): Promise<void> {
-  await database.query(
-    `UPDATE subscriptions SET status = 'cancelled' WHERE provider_ref = $1`,
-    [providerRef],
   );
 }
 

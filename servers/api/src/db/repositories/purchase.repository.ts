@@ -1,0 +1,72 @@
+import type { ProviderSubscription } from '../../types/dependency.types';
+import type { Queryable } from '../database';
+
+export interface Purchase extends ProviderSubscription {
+  providerRef: string;
+}
+
+export async function listPurchases(
+  database: Queryable,
+  userId: string,
+): Promise<Pick<Purchase, 'providerRef' | 'status'>[]> {
+  const { rows } = await database.query(
+    'SELECT provider_ref AS "providerRef", status FROM purchases WHERE user_id = $1',
+    [userId],
+  );
+  return rows;
+}
+
+export async function findPurchaseOwnerId(
+  database: Queryable,
+  providerRef: string,
+): Promise<string | null> {
+  const { rows } = await database.query<{ userId: string }>(
+    'SELECT user_id AS "userId" FROM purchases WHERE provider_ref = $1',
+    [providerRef],
+  );
+  return rows[0]?.userId ?? null;
+}
+
+/** Has no effect if another account owns `purchase`, or if the user has been deleted. */
+export async function savePurchase(
+  database: Queryable,
+  userId: string,
+  { providerRef, plan, status, currentPeriodEnd }: Purchase,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO purchases (user_id, provider_ref, plan, status, current_period_end)
+     SELECT user_id, $2, $3, $4, $5 FROM subscriptions WHERE user_id = $1 FOR KEY SHARE
+     ON CONFLICT (provider_ref) DO UPDATE SET plan = $3, status = $4, current_period_end = $5
+     WHERE purchases.user_id = $1`,
+    [userId, providerRef, plan, status, currentPeriodEnd],
+  );
+}
+
+export async function markPurchaseCancelled(
+  database: Queryable,
+  providerRef: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE purchases SET status = 'cancelled' WHERE provider_ref = $1`,
+    [providerRef],
+  );
+}
+
+/** Copies the purchase that ends last to the subscription, which is active while any purchase renews. */
+export async function summarizePurchases(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE subscriptions
+     SET plan = latest.plan, current_period_end = latest.current_period_end,
+       status = CASE WHEN EXISTS (SELECT FROM purchases WHERE user_id = $1 AND status = 'active')
+         THEN 'active' ELSE 'cancelled' END
+     FROM (
+       SELECT plan, current_period_end FROM purchases
+       WHERE user_id = $1 ORDER BY current_period_end DESC LIMIT 1
+     ) AS latest
+     WHERE user_id = $1`,
+    [userId],
+  );
+}
