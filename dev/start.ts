@@ -1,7 +1,6 @@
 import { startWorker } from '@cityvane/api/src/jobs/job-runner';
 import { runEntryPoint } from '@cityvane/api/src/utils/process.utils';
-import { SECOND_MS } from '@cityvane/shared';
-import closeWithGrace from 'close-with-grace';
+import { registerShutdownHandler } from '@cityvane/api/src/utils/shutdown.utils';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createServer, type ViteDevServer } from 'vite';
@@ -18,8 +17,6 @@ import { createDevDependencies } from './server/dev-dependencies';
 import { createPreviewConfig } from './server/preview-config';
 import { loadRealCity } from './server/real-city';
 import { seedContent, seedTestLogins } from './server/seed.service';
-
-const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 async function startPreview(
   config: DevConfig,
@@ -76,10 +73,7 @@ await runEntryPoint(async () => {
   await api.listen({ host: config.HOST, port: config.PORT });
   const preview = await startPreview(config, cacheDirectory);
   const worker = await startWorker(dependencies);
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
-    if (err) {
-      console.error(err);
-    }
+  registerShutdownHandler(dependencies.logger, async () => {
     await Promise.all([api.close(), preview.close(), worker.stop()]);
     await dependencies.database.end();
   });

@@ -1,4 +1,6 @@
 import { createTemporaryDatabase } from '@cityvane/dev/database/database-server';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   lockTable,
@@ -10,6 +12,7 @@ import {
   startEntryProcess,
   startServerProcess,
 } from '../helpers/entry-process';
+import { TEST_ENVIRONMENT } from '../helpers/test-app';
 import { setUpDatabase } from '../helpers/test-database';
 
 const { database, databaseUrl } = await setUpDatabase();
@@ -99,7 +102,7 @@ test('the server answers 503 while the database does not respond, and then recov
   await expect.poll(() => getPlacesStatus(server), WAIT_OPTIONS).toBe(200);
 });
 
-test('SIGTERM lets a request in flight finish', async () => {
+test('SIGTERM lets a request in flight finish, even when npm repeats the signal', async () => {
   const server = await startServerProcess({ DATABASE_URL: databaseUrl });
   const unlockTable = await lockTable(database, 'places');
   const status = getPlacesStatus(server);
@@ -110,8 +113,28 @@ test('SIGTERM lets a request in flight finish', async () => {
     () => expect(fetch(`${server.origin}/health`)).rejects.toThrow(),
     WAIT_OPTIONS,
   );
+  server.child.kill('SIGTERM');
   await unlockTable();
 
   expect(await status).toBe(200);
   expect(await server.exitCode).toBe(0);
+});
+
+test('SIGTERM sent to npm start stops the server cleanly', async () => {
+  const npm = spawn('npm', ['--silent', 'start'], {
+    cwd: new URL('../../../../..', import.meta.url),
+    env: {
+      PATH: process.env.PATH,
+      ...TEST_ENVIRONMENT,
+      DATABASE_URL: databaseUrl,
+      PORT: '0',
+    },
+  });
+  onTestFinished(() => npm.kill('SIGTERM'));
+  await once(npm.stdout, 'data');
+
+  npm.kill('SIGTERM');
+
+  const [exitCode] = await once(npm, 'exit');
+  expect(exitCode).toBe(0);
 });
