@@ -1,36 +1,100 @@
-import { Type, type Static } from '@sinclair/typebox';
-import envSchema from 'env-schema';
+import { Type, type Static, type TObject } from '@sinclair/typebox';
+import { Ajv } from 'ajv';
+import { pickBy, uniq } from 'es-toolkit';
+import { isIP } from 'node:net';
 
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+// Each description completes the error message "NAME must be …".
 const DatabaseConfigSchema = Type.Object({
-  DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }),
+  DATABASE_URL: Type.String({
+    pattern: '^postgres(ql)?://',
+    format: 'url',
+    description: 'a URL such as postgres://USER:PASSWORD@HOST:5432/DATABASE',
+  }),
 });
-export type DatabaseConfig = Static<typeof DatabaseConfigSchema>;
+type DatabaseConfig = Static<typeof DatabaseConfigSchema>;
 
 const ConfigSchema = Type.Object({
   ...DatabaseConfigSchema.properties,
   HOST: Type.String({ default: '127.0.0.1' }),
-  PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 4000 }),
-  PUBLIC_URL: Type.String({ pattern: '^https?://[^\\s/]+\\S*$' }),
-  SMTP_URL: Type.String({ pattern: '^smtps?://' }),
-  MAIL_FROM: Type.String({ pattern: '@' }),
-  AUTH_SECRET: Type.String({ minLength: 32 }),
-  RATE_LIMIT_PER_MINUTE: Type.Integer({ minimum: 1, default: 600 }),
-  /** `false`, `true` (proxies on private networks), or proxy addresses separated by commas. */
-  TRUST_PROXY: Type.String({ default: 'false' }),
+  PORT: Type.Integer({
+    minimum: 0,
+    maximum: 65_535,
+    default: 4000,
+    description: 'a port number',
+  }),
+  PUBLIC_URL: Type.String({
+    pattern: '^https?://[^\\s?#]+$',
+    format: 'url',
+    description: "the API's public URL, such as https://api.example.org",
+  }),
+  SMTP_URL: Type.String({
+    pattern: '^smtps?://',
+    format: 'url',
+    description:
+      'a URL such as smtps://USER:PASSWORD@HOST:465 or smtp://HOST:25',
+  }),
+  MAIL_FROM: Type.String({
+    pattern: '.@.',
+    description: 'a sender address such as "Cityvane <hello@example.org>"',
+  }),
+  AUTH_SECRET: Type.String({
+    minLength: 32,
+    description: 'a random text of at least 32 characters',
+  }),
+  RATE_LIMIT_PER_MINUTE: Type.Integer({
+    minimum: 1,
+    default: 600,
+    description: 'a positive integer',
+  }),
+  TRUST_PROXY: Type.String({
+    anyOf: [{ enum: ['true', 'false'] }, { format: 'ip-ranges' }],
+    default: 'false',
+    description:
+      'true, false, or IP addresses and CIDR ranges separated by commas',
+  }),
   LOG_LEVEL: Type.String({
-    enum: ['debug', 'info', 'warn', 'error', 'silent'],
+    enum: LOG_LEVELS,
     default: 'info',
+    description: `one of ${LOG_LEVELS.join(', ')}`,
   }),
 });
 export type Config = Static<typeof ConfigSchema>;
 
+const ajv = new Ajv({
+  allErrors: true,
+  coerceTypes: true,
+  useDefaults: true,
+  removeAdditional: 'all',
+  formats: {
+    // The URL of a PostgreSQL Unix socket has a user but no host.
+    url: (text: string) => URL.canParse(text.replace('@/', '@localhost/')),
+    'ip-ranges': (text: string) =>
+      text.split(',').every(range => isIP(range.trim().replace(/\/\d+$/, ''))),
+  },
+});
+
+/** An empty variable counts as unset. The error names each invalid variable, but never its value. */
+function parseEnvironment<Schema extends TObject>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): Static<Schema> {
+  const values: unknown = pickBy(environment, value => value !== '');
+  if (ajv.validate<Static<Schema>>(schema, values)) {
+    return values;
+  }
+  const lines = (ajv.errors ?? []).map(({ instancePath, params }) => {
+    const name: string = params.missingProperty ?? instancePath.slice(1);
+    const subject = params.missingProperty ? `${name} is not set. It` : name;
+    return `${subject} must be ${schema.properties[name]?.description}`;
+  });
+  throw new Error(uniq(lines).join('\n'));
+}
+
 /** Validates the environment of the API and the worker. */
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
-  const config = envSchema<Config>({
-    schema: ConfigSchema,
-    data: environment,
-    env: false,
-  });
+  const config = parseEnvironment(ConfigSchema, environment);
   return { ...config, PUBLIC_URL: config.PUBLIC_URL.replace(/\/$/, '') };
 }
 
@@ -38,9 +102,5 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
 export function loadDatabaseConfig(
   environment: NodeJS.ProcessEnv,
 ): DatabaseConfig {
-  return envSchema<DatabaseConfig>({
-    schema: DatabaseConfigSchema,
-    data: environment,
-    env: false,
-  });
+  return parseEnvironment(DatabaseConfigSchema, environment);
 }

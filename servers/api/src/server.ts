@@ -2,6 +2,7 @@ import { SECOND_MS } from '@cityvane/shared';
 import { createApp } from './app';
 import { assertMigrationsApplied } from './db/migrate';
 import { createProductionDependencies } from './dependencies';
+import { getErrorMessage } from './utils/error.utils';
 import { runEntryPoint } from './utils/process.utils';
 import { registerShutdownHandler } from './utils/shutdown.utils';
 
@@ -22,5 +23,12 @@ await runEntryPoint(async () => {
     await app.close();
     await database.end();
   });
-  await app.listen({ host: config.HOST, port: config.PORT });
+  try {
+    await app.listen({ host: config.HOST, port: config.PORT });
+  } catch (error) {
+    throw new Error(
+      `Cannot listen on HOST and PORT: ${getErrorMessage(error)}`,
+      { cause: error },
+    );
+  }
 });

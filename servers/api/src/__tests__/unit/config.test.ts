@@ -14,10 +14,33 @@ test.each([
   ).toThrow(variableName);
 });
 
-test('an invalid value is reported by its variable name', () => {
-  expect(() => loadConfig({ ...TEST_ENVIRONMENT, PORT: 'eighty' })).toThrow(
-    'PORT',
+test.each([
+  ['PORT', 'eighty', 'PORT must be a port number'],
+  ['AUTH_SECRET', 'short', 'AUTH_SECRET must be a random text of at least 32'],
+  [
+    'DATABASE_URL',
+    'postgres://ada:pass#1@localhost/a',
+    'DATABASE_URL must be a URL',
+  ],
+  ['TRUST_PROXY', '1', 'TRUST_PROXY must be true, false, or IP addresses'],
+])('%s=%s is refused with its requirement', (name, value, expectedMessage) => {
+  expect(() => loadConfig({ ...TEST_ENVIRONMENT, [name]: value })).toThrow(
+    expectedMessage,
   );
+});
+
+test.each([
+  ['PORT', '', 4000],
+  [
+    'DATABASE_URL',
+    'postgres://ada@/a?host=/run',
+    'postgres://ada@/a?host=/run',
+  ],
+  ['TRUST_PROXY', '10.0.0.0/8, ::1', '10.0.0.0/8, ::1'],
+])('%s=%s gives %s', (name, value, expectedValue) => {
+  const config = loadConfig({ ...TEST_ENVIRONMENT, [name]: value });
+
+  expect(config[name]).toBe(expectedValue);
 });
 
 test('PUBLIC_URL loses its trailing slash', () => {
