@@ -5,6 +5,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { authPlugin } from './plugins/auth.plugin';
 import { errorPlugin, sendError } from './plugins/error.plugin';
 import { openApiPlugin } from './plugins/openapi.plugin';
+import { serializerPlugin } from './plugins/serializer.plugin';
 import { validationPlugin } from './plugins/validation.plugin';
 import { accountRoutes } from './routes/account.routes';
 import { authRoutes } from './routes/auth.routes';
@@ -69,6 +70,7 @@ export async function createApp(
 
   await app.register(errorPlugin);
   await app.register(validationPlugin);
+  await app.register(serializerPlugin);
   // The default directive would break /docs and the unsubscribe form over plain HTTP.
   await app.register(helmet, {
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },

@@ -1,7 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { runner } from 'node-pg-migrate';
 import type { Pool } from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
@@ -10,6 +9,8 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
 
 /** Applies pending migrations and returns their names. Concurrent callers wait for each other. */
 export async function applyMigrations(database: Pool): Promise<string[]> {
+  // Imported here, because every process uses this module but few need the library.
+  const { runner } = await import('node-pg-migrate');
   const client = await database.connect();
   try {
     const migrations = await runner({

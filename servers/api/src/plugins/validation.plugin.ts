@@ -3,6 +3,13 @@ import addFormats from 'ajv-formats';
 import fastifyPlugin from 'fastify-plugin';
 import { createInvalidParameterError } from '../utils/api-error';
 
+// URL parameters are text and need type coercion. JSON bodies must have the right types. With
+// strictNumbers, Ajv would coerce "1e999" to Infinity and then skip its range check.
+const urlValidator = addFormats(
+  new Ajv({ coerceTypes: true, strictNumbers: false }),
+);
+const bodyValidator = addFormats(new Ajv({ verbose: true }));
+
 type ValidationError = Pick<
   ErrorObject,
   'keyword' | 'instancePath' | 'params' | 'message' | 'parentSchema'
@@ -43,13 +50,7 @@ function createValidationError(
   );
 }
 
-/** URL parameters are text and need type coercion. JSON bodies must have the right types. */
 export const validationPlugin = fastifyPlugin(async app => {
-  // With strictNumbers, Ajv coerces "1e999" to Infinity and then skips its range check.
-  const urlValidator = addFormats(
-    new Ajv({ coerceTypes: true, strictNumbers: false }),
-  );
-  const bodyValidator = addFormats(new Ajv({ verbose: true }));
   app.setValidatorCompiler(({ schema, httpPart }) =>
     (httpPart === 'body' ? bodyValidator : urlValidator).compile(schema),
   );
