@@ -5,11 +5,12 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { WAIT_OPTIONS } from './database-locks';
 import { TEST_ENVIRONMENT } from './test-app';
 
-/** Runs a production entry point, such as server.ts, until it exits or the calling test ends. */
+/** Runs a production entry point, such as server.ts, until it exits or, by default, the test ends. */
 export function startEntryProcess(
   fileName,
   environment,
   commandArguments = [],
+  registerCleanup = onTestFinished,
 ) {
   const entryPath = fileURLToPath(
     new URL(`../../${fileName}`, import.meta.url),
@@ -22,7 +23,7 @@ export function startEntryProcess(
     },
   );
   const exitCode = once(child, 'close').then(([code]) => code);
-  onTestFinished(async () => {
+  registerCleanup(async () => {
     child.kill('SIGKILL');
     await exitCode;
   });
@@ -40,8 +41,13 @@ export function startEntryProcess(
 }
 
 /** Starts the production API on a free port. */
-export async function startServerProcess(environment) {
-  const server = startEntryProcess('server.ts', environment);
+export async function startServerProcess(environment, registerCleanup) {
+  const server = startEntryProcess(
+    'server.ts',
+    environment,
+    [],
+    registerCleanup,
+  );
   const [origin] = await server.waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
   return { ...server, origin };
 }

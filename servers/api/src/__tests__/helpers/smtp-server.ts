@@ -4,8 +4,11 @@ import { onTestFinished } from 'vitest';
 import { createSmtpMailer } from '../../adapters/smtp-mailer.adapter';
 import { TEST_ENVIRONMENT } from './test-app';
 
-/** Starts a local SMTP server, which stops when the calling test ends. */
-export async function startSmtpServer(handlers = {}) {
+/** Starts a local SMTP server, which by default stops when the calling test ends. */
+export async function startSmtpServer(
+  handlers = {},
+  registerCleanup = onTestFinished,
+) {
   const messages = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -18,7 +21,7 @@ export async function startSmtpServer(handlers = {}) {
     ...handlers,
   });
   await new Promise(resolve => smtpServer.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
+  registerCleanup(() => new Promise(resolve => smtpServer.close(resolve)));
   const smtpUrl = `smtp://127.0.0.1:${smtpServer.server.address().port}`;
   const mailer = createSmtpMailer({
     SMTP_URL: smtpUrl,

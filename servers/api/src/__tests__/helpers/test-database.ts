@@ -2,12 +2,16 @@ import { createTemporaryDatabase } from '@cityvane/dev/database/database-server'
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createDatabase } from '../../db/database';
 
+/** TRUNCATE would recreate the file of every table and index, which takes longer than most tests. */
 async function deleteAllRows(database) {
   const { rows } = await database.query(
-    `SELECT string_agg(quote_ident(tablename), ', ') AS table_names
-     FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
   );
-  await database.query(`TRUNCATE ${rows[0].table_names}`);
+  // In one statement, foreign keys are checked only when every table is empty.
+  const deletions = rows.map(
+    ({ tablename }) => `deleted_${tablename} AS (DELETE FROM ${tablename})`,
+  );
+  await database.query(`WITH ${deletions} SELECT`);
 }
 
 /** Creates a migrated database for the test file. Each test starts with it empty, unless `keepsRows`. */

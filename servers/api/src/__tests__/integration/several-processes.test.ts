@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { extractCode, putTopics } from '../helpers/account-requests';
 import { syncCompleteCity } from '../helpers/complete-city';
 import { WAIT_OPTIONS } from '../helpers/database-locks';
@@ -15,16 +15,15 @@ import { setUpDatabase } from '../helpers/test-database';
 
 const EMAIL = 'ada@cityvane.test';
 const { database, databaseUrl } = await setUpDatabase();
-
-async function startTwoServers() {
-  const { smtpUrl, messages } = await startSmtpServer();
-  const servers = await Promise.all(
-    range(2).map(() =>
-      startServerProcess({ DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl }),
-    ),
-  );
-  return { origins: servers.map(server => server.origin), messages };
-}
+const { smtpUrl, messages } = await startSmtpServer({}, afterAll);
+const environment = { DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl };
+const servers = await Promise.all(
+  range(2).map(() => startServerProcess(environment, afterAll)),
+);
+const origins = servers.map(server => server.origin);
+beforeEach(() => {
+  messages.length = 0;
+});
 
 function sendJson(url, body, { method = 'POST', headers } = {}) {
   return fetch(url, {
@@ -35,7 +34,6 @@ function sendJson(url, body, { method = 'POST', headers } = {}) {
 }
 
 test('a code requested from one API process is accepted by the other', async () => {
-  const { origins, messages } = await startTwoServers();
   await sendJson(`${origins[0]}/auth/request`, { email: EMAIL });
 
   const response = await sendJson(`${origins[1]}/auth/verify`, {
@@ -47,8 +45,6 @@ test('a code requested from one API process is accepted by the other', async () 
 });
 
 test('the limit of five codes holds across two API processes', async () => {
-  const { origins } = await startTwoServers();
-
   const responses = await Promise.all(
     range(10).map(index =>
       sendJson(`${origins[index % 2]}/auth/request`, { email: EMAIL }),
@@ -59,7 +55,6 @@ test('the limit of five codes holds across two API processes', async () => {
 });
 
 test('both API processes serve a photo that another process stored', async () => {
-  const { origins } = await startTwoServers();
   const { photoId } = await syncCompleteCity(database);
 
   const responses = await Promise.all(
@@ -72,7 +67,7 @@ test('both API processes serve a photo that another process stored', async () =>
 });
 
 test("no client's claim yields Premium on the production entry point", async () => {
-  const { origin } = await startServerProcess({ DATABASE_URL: databaseUrl });
+  const [origin] = origins;
   const { headers } = await insertUser(database);
   const claim = {
     isPremium: true,
@@ -109,13 +104,9 @@ test('two worker processes send each weekly selection once', async () => {
       weeklyEmailEnabled: true,
     });
   }
-  const { smtpUrl, messages } = await startSmtpServer();
 
   range(2).forEach(() =>
-    startEntryProcess('__tests__/helpers/friday-worker.ts', {
-      DATABASE_URL: databaseUrl,
-      SMTP_URL: smtpUrl,
-    }),
+    startEntryProcess('__tests__/helpers/friday-worker.ts', environment),
   );
   await vi.waitFor(
     async () =>

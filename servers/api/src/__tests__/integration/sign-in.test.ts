@@ -1,15 +1,18 @@
 import { range } from 'es-toolkit';
-import { randomInt } from 'node:crypto';
-import { expect, test, vi } from 'vitest';
+import crypto from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
+import { afterAll, expect, test, vi } from 'vitest';
 import { deleteExpiredSignInData } from '../../services/sign-in.service';
 import { dumpTables } from '../helpers/account-queries';
 import { createSignInApp, fetchAccount } from '../helpers/account-requests';
 import { TEST_TIME } from '../helpers/test-clock';
 import { setUpDatabase } from '../helpers/test-database';
 
-vi.mock('node:crypto', async importOriginal => {
-  const crypto = await importOriginal();
-  return { ...crypto, randomInt: vi.fn(() => 731_942) };
+const randomInt = vi.spyOn(crypto, 'randomInt').mockReturnValue(731_942);
+syncBuiltinESMExports();
+afterAll(() => {
+  randomInt.mockRestore();
+  syncBuiltinESMExports();
 });
 
 const EMAIL = 'ada@cityvane.test';
