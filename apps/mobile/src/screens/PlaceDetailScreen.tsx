@@ -2,13 +2,13 @@ import { faStoreSlash } from '@fortawesome/free-solid-svg-icons/faStoreSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../components/AppButton';
+import { DetailSkeleton } from '../components/DetailSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { usePlaceDetail } from '../hooks/usePlaceDetail';
 import type { RootScreenProps } from '../navigation/navigation.types';
 import { getErrorCode } from '../utils/error.utils';
-import { PlaceDetailSkeleton } from './PlaceDetail/PlaceDetailSkeleton';
 import { PlacePage } from './PlaceDetail/PlacePage';
 import { PlannedTimeBar } from './shared/PlannedTimeBar';
 import { PremiumGate } from './shared/PremiumGate';
@@ -56,7 +56,7 @@ function PlaceContent({ route, navigation }: PlaceDetailProps): ReactElement {
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <PlaceDetailSkeleton />
+          <DetailSkeleton />
         )}
       </ScreenScrollView>
     );
