@@ -27,3 +27,11 @@ export async function subscribeOnPaywall(api) {
   await pressControl(/^Subscribe for/);
   await flushUpdates();
 }
+
+export function buildSubscriber(status) {
+  return {
+    ...PREMIUM_ACCOUNT,
+    isPremium: status === 'active' || status === 'cancelled',
+    subscription: { ...PREMIUM_ACCOUNT.subscription, status },
+  };
+}

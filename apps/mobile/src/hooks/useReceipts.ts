@@ -59,7 +59,8 @@ export function useReceipts(): ReceiptActions {
 export function useHasUnsentReceipt(): boolean {
   const accountId = useAccount().data?.id;
   return useAppSelector(
-    state => accountId !== undefined && accountId in state.unsentReceipts,
+    state =>
+      accountId !== undefined && state.unsentReceipts[accountId] !== undefined,
   );
 }
 

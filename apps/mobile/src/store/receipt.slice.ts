@@ -14,7 +14,7 @@ export const receiptSlice = createSlice({
       Object.assign(state, action.payload);
     },
     removeUnsentReceipt(state, { payload: accountId }: PayloadAction<string>) {
-      delete state[accountId];
+      state[accountId] = undefined;
     },
   },
 });

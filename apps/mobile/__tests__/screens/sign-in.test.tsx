@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../helpers/mock-api';
+import { FREE_ACCOUNT } from '../helpers/record-builders';
+import {
+  advanceTime,
+  openTab,
+  pressControl,
+  renderApp,
+} from '../helpers/render-app';
+import { buildSignInRoutes, enterCode, requestCode } from '../helpers/sign-in';
+
+async function openSignIn({ routes = {}, ...options } = {}) {
+  const app = await renderApp({
+    routes: { ...buildSignInRoutes(FREE_ACCOUNT), ...routes },
+    ...options,
+  });
+  await openTab('Settings');
+  await pressControl(/^Sign in/);
+  return app;
+}
+
+test('a complete code signs in and returns to Settings', async () => {
+  const { dependencies } = await openSignIn();
+
+  await requestCode();
+  await enterCode();
+
+  expect(await dependencies.tokenStorage.loadToken()).toBe('new-token');
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
+});
+
+test('an invalid address is refused without a request', async () => {
+  const { api } = await openSignIn();
+
+  await requestCode('ada@example');
+
+  expect(screen.getByText(/Enter an email like/)).toBeVisible();
+  expect(api.getRequests('POST /auth/request')).toEqual([]);
+});
+
+test('a pasted code keeps its leading zero and loses its spaces', async () => {
+  const { api } = await openSignIn();
+
+  await requestCode();
+  await enterCode(' 012 345 ');
+
+  expect(api.getLastRequest('POST /auth/verify').body).toEqual({
+    email: 'ada@example.org',
+    code: '012345',
+  });
+});
+
+test('an incomplete code is refused without a request', async () => {
+  const { api } = await openSignIn();
+  await requestCode();
+  await enterCode('012');
+
+  await pressControl('Confirm code');
+
+  expect(screen.getByText('Enter all six digits.')).toBeVisible();
+  expect(api.getRequests('POST /auth/verify')).toEqual([]);
+});
+
+test.each([
+  ['too_many_requests', 429, /Too many attempts/],
+  ['mail_unavailable', 503, /couldn't send the email/],
+])("%s is explained in the user's words", async (code, status, expected) => {
+  await openSignIn({
+    routes: { 'POST /auth/request': createErrorResponse(status, code) },
+  });
+
+  await requestCode();
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+test('a wrong code is explained and cleared', async () => {
+  await openSignIn({
+    routes: { 'POST /auth/verify': createErrorResponse(400, 'invalid_code') },
+  });
+
+  await requestCode();
+  await enterCode();
+
+  expect(screen.getByText(/wrong or has expired/)).toBeVisible();
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
+test('a code that could not be sent can be confirmed without retyping', async () => {
+  const { api, dependencies } = await openSignIn();
+  await requestCode();
+  api.isOffline = true;
+  await enterCode();
+
+  api.isOffline = false;
+  await pressControl('Confirm code');
+
+  expect(await dependencies.tokenStorage.loadToken()).toBe('new-token');
+});
+
+test('another code can be requested only after 30 seconds', async () => {
+  const { api } = await openSignIn();
+  await requestCode();
+
+  await advanceTime(27_000);
+  expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
+  await advanceTime(3000);
+  await pressControl('Resend code');
+
+  expect(api.getRequests('POST /auth/request')).toHaveLength(2);
+});
+
+test('"Change email" returns to the typed address', async () => {
+  await openSignIn();
+  await requestCode('ada@exmaple.org');
+
+  await pressControl('Change email');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('ada@exmaple.org');
+});
+
+test("a phone adopts the account's imperial units", async () => {
+  const account = { ...FREE_ACCOUNT, units: 'imperial' };
+  await openSignIn({
+    routes: { ...buildSignInRoutes(account), 'PATCH /me': account },
+  });
+
+  await requestCode();
+  await enterCode();
+
+  expect(screen.getByRole('radio', { name: 'mi and °F' })).toBeChecked();
+});
+
+test("a new account adopts the phone's imperial units", async () => {
+  const { api } = await openSignIn({ settings: { units: 'imperial' } });
+
+  await requestCode();
+  await enterCode();
+
+  expect(api.getLastRequest('PATCH /me').body).toEqual({ units: 'imperial' });
+});
