@@ -1,0 +1,197 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../helpers/mock-api';
+import { createMockBilling, subscribeOnPaywall } from '../helpers/mock-billing';
+import {
+  buildLocationInfo,
+  FREE_ACCOUNT,
+  PREMIUM_ACCOUNT,
+  VIENNA_CENTER,
+} from '../helpers/record-builders';
+import {
+  advanceTime,
+  flushUpdates,
+  pressControl,
+  renderApp,
+  returnToForeground,
+} from '../helpers/render-app';
+import { createMockPermissions } from '../helpers/test-dependencies';
+
+const LISBON_CENTER = { lat: 38.7139, lng: -9.1394 };
+const LISBON_RESULT = {
+  label: 'Lisbon',
+  description: 'Portugal',
+  kind: 'city',
+  ...LISBON_CENTER,
+};
+
+async function openPicker({ routes = {}, ...options } = {}) {
+  const app = await renderApp({
+    account: PREMIUM_ACCOUNT,
+    routes: { 'GET /search': [LISBON_RESULT], ...routes },
+    ...options,
+  });
+  await pressControl(/Change location/);
+  return app;
+}
+
+async function typeQuery(query) {
+  fireEvent(screen.getByRole('searchbox'), 'focus');
+  for (let length = 1; length <= query.length; length += 1) {
+    fireEvent.changeText(screen.getByRole('searchbox'), query.slice(0, length));
+    await advanceTime(100);
+  }
+  await flushUpdates();
+}
+
+async function dropPin(api, locationInfo) {
+  api.routes['GET /location'] = buildLocationInfo(locationInfo);
+  fireEvent(screen.getByTestId('map'), 'pinChange', LISBON_CENTER);
+  await flushUpdates();
+}
+
+test('"Explore here" moves the search to a search result', async () => {
+  const { api } = await openPicker();
+  await typeQuery('lis');
+
+  await pressControl('Lisbon, Portugal');
+  await pressControl('Explore here');
+
+  expect(api.getLastRequest('GET /places').params).toMatchObject({
+    ...LISBON_CENTER,
+    source: 'picked',
+  });
+});
+
+test('a free user explores the pin after a purchase', async () => {
+  const { api } = await openPicker({
+    account: FREE_ACCOUNT,
+    billing: createMockBilling(),
+  });
+  await dropPin(api, { neighbourhoodName: 'Baixa' });
+
+  await pressControl('Explore here');
+  await subscribeOnPaywall(api);
+
+  expect(screen.getByLabelText(/^Baixa.*Change location/)).toBeVisible();
+});
+
+test('a pin outside every city says that the area is not covered', async () => {
+  const { api } = await openPicker();
+
+  await dropPin(api, {
+    cityKey: null,
+    cityName: null,
+    neighbourhoodName: null,
+  });
+
+  expect(screen.getByText("This area isn't covered yet.")).toBeVisible();
+});
+
+test('"Back to my location" returns the search to the device', async () => {
+  const { api } = await openPicker({
+    search: { pickedPoint: { ...LISBON_CENTER, label: 'Lisbon' } },
+  });
+
+  await pressControl('Back to my location');
+
+  expect(api.getLastRequest('GET /places').params).toMatchObject({
+    ...VIENNA_CENTER,
+    source: 'device',
+  });
+});
+
+describe('the search', () => {
+  test('suggests the covered cities before any typing', async () => {
+    await openPicker();
+
+    await typeQuery('');
+
+    expect(screen.getByRole('button', { name: 'Vienna' })).toBeVisible();
+  });
+
+  test('sends one request for quickly typed text', async () => {
+    const { api } = await openPicker();
+
+    await typeQuery('lisb');
+
+    expect(
+      api.getRequests('GET /search').map(request => request.params.q),
+    ).toEqual(['lisb']);
+  });
+
+  test('says when nothing matches', async () => {
+    await openPicker({ routes: { 'GET /search': [] } });
+
+    await typeQuery('zzz');
+
+    expect(screen.getByText(/Nothing matches “zzz”/)).toBeVisible();
+  });
+
+  test('can be repeated after a failure', async () => {
+    const { api } = await openPicker({
+      routes: { 'GET /search': createErrorResponse(503) },
+    });
+    await typeQuery('lis');
+
+    api.routes['GET /search'] = [LISBON_RESULT];
+    await pressControl('Try again');
+
+    expect(screen.getByText('Lisbon')).toBeVisible();
+  });
+
+  test('closes on going back, before the picker does', async () => {
+    await openPicker();
+    await typeQuery('lis');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Explore here')).toBeVisible();
+  });
+});
+
+describe('without the location permission', () => {
+  async function openPickerWithPermission(status) {
+    const permissions = createMockPermissions({ location: status });
+    await openPicker({ account: null, permissions });
+    return permissions;
+  }
+
+  test('a free user is told that they need location or Premium', async () => {
+    await openPickerWithPermission('denied');
+
+    expect(screen.getByText(/need location or Premium/)).toBeVisible();
+  });
+
+  test('"See Premium" opens the Paywall', async () => {
+    await openPickerWithPermission('denied');
+
+    await pressControl('See Premium');
+
+    expect(screen.getByText('Explore another city')).toBeVisible();
+  });
+
+  test('"Open Settings" opens the system settings', async () => {
+    const permissions = await openPickerWithPermission('denied');
+
+    await pressControl('Open Settings');
+
+    expect(permissions.openSettings).toHaveBeenCalled();
+  });
+
+  test('the system prompts again where it still can', async () => {
+    const permissions = await openPickerWithPermission('undetermined');
+
+    await pressControl('Allow location');
+
+    expect(permissions.requestPermission).toHaveBeenCalledWith('location');
+  });
+
+  test('a permission granted in the system settings removes the prompt', async () => {
+    const permissions = await openPickerWithPermission('denied');
+
+    permissions.statuses.location = 'granted';
+    await returnToForeground();
+
+    expect(screen.getByText('Back to my location')).toBeVisible();
+  });
+});
