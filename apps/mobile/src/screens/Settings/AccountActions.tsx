@@ -32,6 +32,9 @@ export function AccountActions(): ReactElement {
       )}
       <ConfirmDialog
         {...dialogProps}
+        // A retry after a lost response gets a 401, which signs the user out.
+        isVisible={dialogProps.isVisible && isSignedIn}
+        onHidden={dialogProps.onClose}
         title={t('settings.deletion.title')}
         message={t('settings.deletion.message')}
         confirmLabel={t('settings.deletion.confirm')}
