@@ -28,6 +28,11 @@ export function createFeature(id, { distanceM = 0, ...tags } = {}) {
   };
 }
 
+/** Returns a feature named Café Uno, so that two of them duplicate each other. */
+export function createCafeUno(id, tags) {
+  return createFeature(id, { name: 'Café Uno', ...tags });
+}
+
 /** Each item is a feature, or the id of a default one. */
 export function toGeoJson(...items) {
   const features = items.map(item =>

@@ -5,6 +5,7 @@ import { removeCity } from '../../services/city-removal.service';
 import {
   createCityDirectory,
   createFeature,
+  createCafeUno,
   listPlaceIds,
   listPlaceRows,
   toEntries,
@@ -18,20 +19,6 @@ import { insertRow, setUpDatabase } from '../helpers/test-database';
 
 const { database } = await setUpDatabase();
 
-function createUno(id, tags) {
-  return createFeature(id, { name: 'Café Uno', ...tags });
-}
-
-function syncTwoSources(firstFeature, secondFeature) {
-  const files = {
-    'a.json': toGeoJson(firstFeature),
-    'b.json': toGeoJson(secondFeature),
-  };
-  return createCityDirectory(database, files).syncSources({
-    places: toEntries('a.json', 'b.json'),
-  });
-}
-
 function syncNorthernCity(centerDistanceM, ...features) {
   return createCityDirectory(database, {
     'a.json': toGeoJson(...features),
@@ -42,93 +29,12 @@ function syncNorthernCity(centerDistanceM, ...features) {
   });
 }
 
-describe('duplicates', () => {
-  test.each([
-    [
-      'the same id',
-      createFeature('node/1', { name: 'Renamed', distanceM: 500 }),
-    ],
-    ['the same name within 50 m', createUno('way/2', { distanceM: 49 })],
-    [
-      'another spelling of the name',
-      createFeature('way/2', { name: 'CAFE UNO' }),
-    ],
-    [
-      'the name as its English name',
-      createFeature('way/2', { name: 'カフェ', 'name:en': 'Café Uno' }),
-    ],
-  ])('merges a record with %s', async (_, feature) => {
-    await syncTwoSources(createUno('node/1'), feature);
-    expect(await listPlaceIds(database)).toEqual(['node/1']);
-  });
-
-  test.each([
-    ['beyond 50 m', { distanceM: 51 }],
-    ['without a shared category', { amenity: 'library' }],
-  ])('keeps two places of one name %s', async (_, tags) => {
-    await syncTwoSources(createUno('node/1'), createUno('way/2', tags));
-    expect(await listPlaceIds(database)).toEqual(['node/1', 'way/2']);
-  });
-
-  test('keeps two branches that share only their English name', async () => {
-    await syncTwoSources(
-      createFeature('node/1', { name: '鮨 本館', 'name:en': 'Sushi' }),
-      createFeature('node/2', { name: '鮨 別館', 'name:en': 'Sushi' }),
-    );
-    expect(await listPlaceIds(database)).toEqual(['node/1', 'node/2']);
-  });
-
-  test('keeps different places that have the same row number as their id', async () => {
-    await syncTwoSources(createUno(1), createFeature(1, { name: 'Due' }));
-    expect(await listPlaceRows(database)).toMatchObject([
-      { id: '1', name: 'Café Uno' },
-      { name: 'Due' },
-    ]);
-  });
-
-  test('combines the attributes of the records', async () => {
-    await syncTwoSources(
-      createUno('node/1', {
-        amenity: undefined,
-        tourism: 'attraction',
-        website: 'https://a.test',
-      }),
-      createUno('way/2', {
-        tourism: 'attraction',
-        website: 'https://b.test',
-        wikidata: 'Q1',
-        'addr:street': 'Graben',
-      }),
-    );
-    expect(await listPlaceRows(database)).toMatchObject([
-      {
-        category_ids: ['cafe', 'attraction'],
-        is_indoor: true,
-        website: 'https://a.test',
-        address: 'Graben',
-        notability: 5,
-      },
-    ]);
-  });
-
-  test('counts a duplicate within a source as skipped', async () => {
-    const report = await createCityDirectory(database).syncPlaces([
-      createUno('node/1'),
-      createUno('way/2'),
-    ]);
-    expect(report).toMatchObject({
-      importedCount: 1,
-      skipSummaries: [{ count: 1, exampleLabels: ['way/2'] }],
-    });
-  });
-});
-
 describe('the listed id', () => {
   test.each([
-    ['a duplicate appears', [createUno('node/1'), createUno('way/2')]],
+    ['a duplicate appears', [createCafeUno('node/1'), createCafeUno('way/2')]],
     [
       'the venue is redrawn under a new id',
-      [createUno('relation/3', { distanceM: 10 })],
+      [createCafeUno('relation/3', { distanceM: 10 })],
     ],
     [
       'the venue is renamed and moved',
@@ -136,7 +42,7 @@ describe('the listed id', () => {
     ],
   ])('stays when %s', async (_, features) => {
     const city = createCityDirectory(database);
-    await city.syncPlaces([createUno('way/2')]);
+    await city.syncPlaces([createCafeUno('way/2')]);
 
     const { status } = await city.syncPlaces(features);
 
@@ -148,12 +54,12 @@ describe('the listed id', () => {
 
   test('stays with its own record when a merged place splits', async () => {
     const city = createCityDirectory(database);
-    await city.syncPlaces([createUno('way/2')]);
-    await city.syncPlaces([createUno('node/1'), createUno('way/2')]);
+    await city.syncPlaces([createCafeUno('way/2')]);
+    await city.syncPlaces([createCafeUno('node/1'), createCafeUno('way/2')]);
 
     await city.syncPlaces([
       createFeature('node/1', { name: 'Due' }),
-      createUno('way/2'),
+      createCafeUno('way/2'),
     ]);
 
     expect(await listPlaceRows(database)).toMatchObject([
@@ -170,7 +76,7 @@ describe('the listed id', () => {
     async (tableName, columns) => {
       const city = createCityDirectory(database);
       await city.syncPlaces([
-        createUno('node/1'),
+        createCafeUno('node/1'),
         createFeature('way/2', { name: 'Due' }),
       ]);
       const user = await insertUser(database);
@@ -180,7 +86,7 @@ describe('the listed id', () => {
         ...columns,
       });
 
-      await city.syncPlaces([createUno('node/1'), createUno('way/2')]);
+      await city.syncPlaces([createCafeUno('node/1'), createCafeUno('way/2')]);
 
       const { rows } = await database.query(
         `SELECT place_id FROM ${tableName}`,
@@ -205,8 +111,8 @@ describe('the listed id', () => {
 
 describe('two cities', () => {
   test('list a shared venue once, in the nearer city', async () => {
-    await syncNorthernCity(10_000, createUno('way/2'));
-    await createCityDirectory(database).syncPlaces([createUno('node/1')]);
+    await syncNorthernCity(10_000, createCafeUno('way/2'));
+    await createCityDirectory(database).syncPlaces([createCafeUno('node/1')]);
     expect(await listPlaceRows(database)).toMatchObject([
       { id: 'way/2', city_key: 'vienna' },
     ]);
@@ -214,10 +120,10 @@ describe('two cities', () => {
 
   test('leave a shared venue to the other when one is removed', async () => {
     await createCityDirectory(database).syncPlaces([
-      createUno('node/1'),
+      createCafeUno('node/1'),
       'node/3',
     ]);
-    await syncNorthernCity(10_000, createUno('way/2'));
+    await syncNorthernCity(10_000, createCafeUno('way/2'));
 
     await removeCity({ database, clock: createTestClock() }, 'vienna');
 
@@ -264,7 +170,7 @@ describe('a places import', () => {
     await city.syncPlaces([unchangedFeature, 'node/2']);
     const [unchangedRow] = await listPlaceRows(database);
 
-    await city.syncPlaces([unchangedFeature, createUno('node/2')]);
+    await city.syncPlaces([unchangedFeature, createCafeUno('node/2')]);
 
     expect(await listPlaceRows(database)).toMatchObject([
       unchangedRow,
@@ -296,7 +202,7 @@ describe('a places import', () => {
       'GeoJSON',
       Buffer.from(
         toGeoJson(
-          createUno('node/1', {
+          createCafeUno('node/1', {
             'addr:street': 'Graben',
             opening_hours: 'Mo-Fr 08:00-18:00',
           }),

@@ -1,0 +1,74 @@
+import { describe, expect, test } from 'vitest';
+import { findCity } from '../../db/repositories/city.repository';
+import {
+  createCityDirectory,
+  listPlaceIds,
+  toEntries,
+  toGeoJson,
+} from '../helpers/city-directory';
+import { VIENNA_CENTER } from '../helpers/row-builders';
+import { setUpDatabase } from '../helpers/test-database';
+
+const { database } = await setUpDatabase();
+
+const THREE_IDS = ['node/1', 'node/2', 'node/3'];
+
+describe('a places source that shrinks', () => {
+  test('may lose half of its places', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(['node/1', 'node/2']);
+    await city.syncPlaces(['node/1']);
+    expect(await listPlaceIds(database)).toEqual(['node/1']);
+  });
+
+  test('fails when it would lose more than half, even beside new places', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(THREE_IDS);
+
+    const report = await city.syncPlaces(['node/1', 'node/8', 'node/9']);
+
+    expect(report.error).toMatch(/remove 2 of 3 places.*--force/);
+    expect(await listPlaceIds(database)).toEqual(THREE_IDS);
+  });
+
+  test('may lose every place when forced', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(THREE_IDS);
+    await city.syncPlaces([], { isForced: true });
+    expect(await listPlaceIds(database)).toEqual([]);
+  });
+});
+
+describe('a mistyped center', () => {
+  const SETTINGS = {
+    places: toEntries('places.geojson'),
+    center: { lat: VIENNA_CENTER.lng, lng: VIENNA_CENTER.lat },
+  };
+
+  test('fails the places source of a new city', async () => {
+    const [report] = await createCityDirectory(database, {
+      'places.geojson': toGeoJson(...THREE_IDS),
+    }).syncSources(SETTINGS);
+    expect(report.error).toBe(
+      'the file has no usable record: outside radiusKm of center (node/1)',
+    );
+  });
+
+  test('leaves a loaded city where it is', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(THREE_IDS);
+
+    await expect(city.syncSources(SETTINGS)).rejects.toThrow(
+      'center and radiusKm exclude 3 of the 3 places',
+    );
+
+    expect(await findCity(database, 'vienna')).toMatchObject(VIENNA_CENTER);
+  });
+
+  test('moves the city when forced', async () => {
+    const city = createCityDirectory(database);
+    await city.syncPlaces(THREE_IDS);
+    await city.syncSources(SETTINGS, { isForced: true });
+    expect(await findCity(database, 'vienna')).toMatchObject(SETTINGS.center);
+  });
+});
