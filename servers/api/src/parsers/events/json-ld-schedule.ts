@@ -42,6 +42,21 @@ function getFirstStart(node: JsonLdNode, timezone: string): ZonedTime {
     : startDate;
 }
 
+function getEnd(
+  node: JsonLdNode,
+  start: ZonedTime,
+  timezone: string,
+): ZonedTime | null {
+  const endDate = getTime(node, 'endDate', timezone);
+  const endTime = getLiteral(node.endTime);
+  if (!endTime) {
+    return endDate;
+  }
+  return endDate?.localTime.isAfter(start.localTime, 'day')
+    ? parseTimeOfDay('endTime', endTime, endDate, timezone)
+    : parseEndTimeOfDay('endTime', endTime, start, timezone);
+}
+
 function listStarts(
   schedule: JsonLdNode,
   rule: ICAL.Recur,
@@ -79,30 +94,18 @@ function expandSchedule(
   if (!isValidTimezone(timezone)) {
     throw new Error('scheduleTimezone is not an IANA timezone');
   }
-  const endTime = getLiteral(schedule.endTime);
-  const toOccurrence = (start: ZonedTime): EventTimes =>
-    toInclusiveTimes(
-      start,
-      endTime ? parseEndTimeOfDay('endTime', endTime, start, timezone) : null,
-    );
-
   const rule = parseScheduleRule(schedule);
   if (rule) {
-    return listStarts(schedule, rule, timezone, range).map(toOccurrence);
+    // Here endDate ends the series, not an occurrence.
+    return listStarts(schedule, rule, timezone, range).map(start =>
+      toInclusiveTimes(
+        start,
+        getEnd({ endTime: schedule.endTime }, start, timezone),
+      ),
+    );
   }
   const start = getFirstStart(schedule, timezone);
-  const endDate = getTime(schedule, 'endDate', timezone);
-  if (!endTime) {
-    return [toInclusiveTimes(start, endDate)];
-  }
-  return endDate?.localTime.isAfter(start.localTime, 'day')
-    ? [
-        toInclusiveTimes(
-          start,
-          parseTimeOfDay('endTime', endTime, endDate, timezone),
-        ),
-      ]
-    : [toOccurrence(start)];
+  return [toInclusiveTimes(start, getEnd(schedule, start, timezone))];
 }
 
 /** Returns the occurrences of an event's `eventSchedule` within `range`, else its own dates. */
