@@ -138,5 +138,5 @@ test('a move to a timezone where the planned time has passed says so', async () 
 
   await moveToTimezone(app, 540);
 
-  expect(screen.getByText(/has already passed there/)).toBeVisible();
+  expect(screen.getByText(/isn't available in this timezone/)).toBeVisible();
 });

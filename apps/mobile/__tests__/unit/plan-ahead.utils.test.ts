@@ -1,6 +1,7 @@
 import {
   createPlannedTime,
   findPlannableTime,
+  isPlannableTime,
   listPlannableDays,
   listPlannableHours,
 } from '../../src/utils/plan-ahead.utils';
@@ -8,6 +9,7 @@ import { toLocalTime } from '../../src/utils/time.utils';
 import { buildLocationInfo, TEST_TIME } from '../helpers/record-builders';
 
 const CURRENT_TIME = new Date(TEST_TIME);
+const BEFORE_SPRING_CHANGE = new Date('2027-03-20T12:00:00Z');
 const WINTER = buildLocationInfo();
 const SPRING = buildLocationInfo({
   nextOffsetChange: { startsAt: '2027-03-28T01:00:00Z', utcOffsetMinutes: 120 },
@@ -33,12 +35,6 @@ test.each([
     SPRING,
     '2027-03-28T01:00',
     '2027-03-28T01:00+01:00',
-  ],
-  [
-    'that the change skips',
-    SPRING,
-    '2027-03-28T02:00',
-    '2027-03-28T03:00+02:00',
   ],
   [
     'after the clocks go forward',
@@ -80,7 +76,7 @@ test('an hour that daylight saving time skips is not plannable', () => {
   const hours = listPlannableHours(
     parseLocalTime('2027-03-28'),
     SPRING,
-    CURRENT_TIME,
+    BEFORE_SPRING_CHANGE,
   );
 
   expect(hours.slice(0, 4)).toEqual([0, 1, 3, 4]);
@@ -114,4 +110,23 @@ test('a selected hour that has passed moves to the next full hour', () => {
   );
 
   expect(time.format('MM-DD HH:mm')).toBe('02-03 13:00');
+});
+
+test('a selected hour that daylight saving time skips moves to the following hour', () => {
+  const time = findPlannableTime(
+    parseLocalTime('2027-03-28T02:00'),
+    SPRING,
+    BEFORE_SPRING_CHANGE,
+  );
+
+  expect(time.format('MM-DD HH:mm')).toBe('03-28 03:00');
+});
+
+test.each([
+  ['2027-02-17T23:00', true],
+  ['2027-02-18T00:00', false],
+])('on 3 February, whether %s is plannable is %s', (localTime, expected) => {
+  expect(isPlannableTime(parseLocalTime(localTime), WINTER, CURRENT_TIME)).toBe(
+    expected,
+  );
 });

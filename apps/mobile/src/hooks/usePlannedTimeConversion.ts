@@ -4,7 +4,7 @@ import { useDependencies } from '../contexts/DependenciesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { updateSearch } from '../store/search.slice';
 import { useAppStore } from '../store/store.hooks';
-import { createPlannedTime } from '../utils/plan-ahead.utils';
+import { createPlannedTime, isPlannableTime } from '../utils/plan-ahead.utils';
 import { toLocalTime } from '../utils/time.utils';
 import { useLocationInfo } from './useLocationInfo';
 import { useSearchPoint } from './useSearchPoint';
@@ -25,13 +25,12 @@ export function usePlannedTimeConversion(): void {
     if (!location || !isPlanning || referenceOffsetMinutes === null) {
       return;
     }
-    const plannedTime = createPlannedTime(
-      toLocalTime(referenceTime, referenceOffsetMinutes),
-      location,
-    );
-    store.dispatch(updateSearch(plannedTime));
-    if (new Date(plannedTime.referenceTime) <= currentTime) {
-      showToast({ message: t('planAhead.timePassed') });
+    const localTime = toLocalTime(referenceTime, referenceOffsetMinutes);
+    if (isPlannableTime(localTime, location, currentTime)) {
+      store.dispatch(updateSearch(createPlannedTime(localTime, location)));
+    } else {
+      store.dispatch(updateSearch({ referenceTime: null }));
+      showToast({ message: t('planAhead.timeUnavailable') });
     }
   }, [clock, location, showToast, store, t]);
 }

@@ -1,27 +1,37 @@
-import {
-  MINUTE_MS,
-  PLAN_AHEAD_DAYS,
-  type LocationInfo,
-} from '@cityvane/shared';
+import { PLAN_AHEAD_DAYS, type LocationInfo } from '@cityvane/shared';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { formatDate, getUtcOffsetMinutes, toLocationTime } from './time.utils';
 
 export const HOURS_OF_DAY = Array.from({ length: 24 }, (_, hour) => hour);
 
-/**
- * The inverse of `toLocationTime`. A time that a daylight saving change repeats gives its first
- * occurrence, and one that it skips gives the instant of the change.
- */
+/** The inverse of `toLocationTime`. A time that a daylight saving change repeats gives its first occurrence. */
 function toInstant(localTime: Dayjs, location: LocationInfo): Date {
-  const change = location.nextOffsetChange;
-  const instantMs = localTime.valueOf() - location.utcOffsetMinutes * MINUTE_MS;
-  if (!change || instantMs < Date.parse(change.startsAt)) {
-    return new Date(instantMs);
-  }
-  const changedInstantMs =
-    localTime.valueOf() - change.utcOffsetMinutes * MINUTE_MS;
-  return new Date(Math.max(changedInstantMs, Date.parse(change.startsAt)));
+  const instantWithoutChange = localTime.subtract(
+    location.utcOffsetMinutes,
+    'minute',
+  );
+  return localTime
+    .subtract(getUtcOffsetMinutes(location, instantWithoutChange), 'minute')
+    .toDate();
+}
+
+/** False for a time that has passed, that daylight saving time skips, or that is beyond the planning range. */
+export function isPlannableTime(
+  localTime: Dayjs,
+  location: LocationInfo,
+  currentTime: Date,
+): boolean {
+  const instant = toInstant(localTime, location);
+  const lastDay = toLocationTime(currentTime, location).add(
+    PLAN_AHEAD_DAYS,
+    'day',
+  );
+  return (
+    instant > currentTime &&
+    toLocationTime(instant, location).isSame(localTime) &&
+    !localTime.isAfter(lastDay, 'day')
+  );
 }
 
 /** Returns the search state that plans for `localTime` at `location`. */
@@ -36,19 +46,14 @@ export function createPlannedTime(
   };
 }
 
-/** Returns the full hours of the local `day` that exist and are still ahead. */
 export function listPlannableHours(
   day: Dayjs,
   location: LocationInfo,
   currentTime: Date,
 ): number[] {
-  return HOURS_OF_DAY.filter(hour => {
-    const instant = toInstant(day.hour(hour), location);
-    return (
-      instant > currentTime &&
-      toLocationTime(instant, location).isSame(day.hour(hour))
-    );
-  });
+  return HOURS_OF_DAY.filter(hour =>
+    isPlannableTime(day.hour(hour), location, currentTime),
+  );
 }
 
 /** Returns the start of each local day in the planning range, without today once its last hour began. */
@@ -65,22 +70,24 @@ export function listPlannableDays(
     : days.slice(1);
 }
 
-/** Returns the first plannable local time at or after the hour of `localTime`, within the planning range. */
+/** Returns the hour of `localTime` if it is plannable, else the next full hour from now. */
 export function findPlannableTime(
   localTime: Dayjs,
   location: LocationInfo,
   currentTime: Date,
 ): Dayjs {
-  const days = listPlannableDays(location, currentTime);
-  const day =
-    days.find(candidate => !candidate.isBefore(localTime, 'day')) ??
-    days[days.length - 1];
-  const times = listPlannableHours(day, location, currentTime).map(hour =>
-    day.hour(hour),
-  );
+  const selectedHour = localTime.startOf('hour');
+  const nextHour = toLocationTime(currentTime, location)
+    .startOf('hour')
+    .add(1, 'hour');
+  // Daylight saving time can skip either of them.
+  const candidates = [selectedHour, nextHour].flatMap(time => [
+    time,
+    time.add(1, 'hour'),
+  ]);
   return (
-    times.find(time => !time.isBefore(localTime, 'hour')) ??
-    times[times.length - 1]
+    candidates.find(time => isPlannableTime(time, location, currentTime)) ??
+    nextHour
   );
 }
 

@@ -1,5 +1,5 @@
 import type { LocationInfo } from '@cityvane/shared';
-import type { Dayjs } from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -73,13 +73,13 @@ export function PlanAheadSheet({
       <AppText color="textMuted">{t('planAhead.description')}</AppText>
       <View style={styles.days}>
         <ChipSelector
-          options={days.map((day, index) => ({
-            value: index,
+          options={days.map(day => ({
+            value: day.valueOf(),
             label: formatRelativeDay(day, localCurrentTime),
           }))}
-          selectedValue={days.findIndex(day => day.isSame(selectedTime, 'day'))}
-          onSelect={index =>
-            setDraftTime(days[index].hour(selectedTime.hour()))
+          selectedValue={selectedTime.startOf('day').valueOf()}
+          onSelect={dayMs =>
+            setDraftTime(dayjs.utc(dayMs).hour(selectedTime.hour()))
           }
         />
       </View>
