@@ -19,8 +19,6 @@ interface FilterChipProps extends Pick<ViewProps, 'onLayout'> {
   isSelected?: boolean;
   icon?: IconDefinition;
   iconColor?: ColorName;
-  /** Shares the free width of a wrapping row with the other chips. */
-  isStretched?: boolean;
 }
 
 export function FilterChip({
@@ -31,7 +29,6 @@ export function FilterChip({
   isSelected = false,
   icon,
   iconColor = 'textMuted',
-  isStretched = false,
 }: FilterChipProps): ReactElement {
   const styles = useStyles();
   return (
@@ -41,15 +38,9 @@ export function FilterChip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       onLayout={onLayout}
-      style={[styles.target, isStretched && styles.stretchedTarget]}
+      style={styles.target}
     >
-      <View
-        style={[
-          styles.chip,
-          isStretched && styles.stretchedChip,
-          isSelected && styles.selectedChip,
-        ]}
-      >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && (
           <Icon
             icon={icon}
@@ -83,8 +74,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  stretchedTarget: { flexGrow: 1 },
-  stretchedChip: { paddingHorizontal: SPACING.sm },
   selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },
   label: { flexShrink: 1 },
 }));

@@ -47,7 +47,7 @@ export function HomeContent({
     localTime.hour(),
     weatherResult.weather,
   );
-  const [topCategoryId] = categoryIds;
+  const [topCategoryId = null] = categoryIds;
   const query = createPlacesQuery(
     point,
     { ...search, category: topCategoryId, sort: 'distance' },

@@ -23,7 +23,7 @@ export function HomeSkeleton(): ReactElement {
         borderRadius={RADII.chip}
       />
       <View style={styles.row}>
-        {Array.from({ length: 9 }, (_, index) => (
+        {Array.from({ length: 6 }, (_, index) => (
           <SkeletonBlock
             key={index}
             width="31%"
@@ -32,6 +32,7 @@ export function HomeSkeleton(): ReactElement {
           />
         ))}
       </View>
+      <SkeletonBlock height={320} borderRadius={RADII.card} />
     </Skeleton>
   );
 }

@@ -7,7 +7,7 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { faCity } from '@fortawesome/free-solid-svg-icons/faCity';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
@@ -61,12 +61,12 @@ export function CoveredCitiesCard({
             style={styles.row}
           >
             <IconTile icon={faCity} tone="accent" size={36} />
-            <AppText variant="rowTitle" style={styles.name}>
-              {city.name}
-            </AppText>
-            <AppText color="textMuted" style={styles.distance}>
-              {formatDistance(city.distanceM, units)}
-            </AppText>
+            <View style={styles.texts}>
+              <AppText variant="rowTitle">{city.name}</AppText>
+              <AppText color="textMuted">
+                {formatDistance(city.distanceM, units)}
+              </AppText>
+            </View>
             <Icon icon={faChevronRight} size={12} color="textMuted" />
           </Touchable>
         </Fragment>
@@ -83,6 +83,12 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
-  distance: { flexShrink: 1, textAlign: 'right' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });
