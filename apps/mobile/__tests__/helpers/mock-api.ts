@@ -65,3 +65,8 @@ export function installMockApi(routes) {
   };
   return api;
 }
+
+/** A route handler whose response never arrives. */
+export function withholdResponse() {
+  return new Promise(() => {});
+}

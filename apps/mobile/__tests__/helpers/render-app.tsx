@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, RefreshControl } from 'react-native';
 import { App } from '../../App';
 import { STATE_CACHE_KEY } from '../../src/store/store.persistence';
 import { createPageResponse, installMockApi } from './mock-api';
@@ -9,6 +9,7 @@ import {
   buildWeather,
   TEST_TIME,
   VIENNA,
+  VIENNA_CENTER,
 } from './record-builders';
 import {
   createMemoryCacheStorage,
@@ -20,6 +21,8 @@ import {
 const FLUSH_STEP_COUNT = 6;
 const FLUSH_STEP_MS = 200;
 
+const METRES_PER_DEGREE = 111_195;
+
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -29,6 +32,11 @@ export async function flushUpdates() {
   for (let step = 0; step < FLUSH_STEP_COUNT; step += 1) {
     await advanceTime(FLUSH_STEP_MS);
   }
+}
+
+export async function advanceMinutes(minuteCount) {
+  await advanceTime(minuteCount * 60_000);
+  await flushUpdates();
 }
 
 export async function pressControl(name, role = 'button') {
@@ -52,6 +60,22 @@ export async function returnToForeground() {
       activeCalls.forEach(([, listener]) => listener(status)),
     );
   }
+  await flushUpdates();
+}
+
+/** Returns from the background at a position north of Vienna's centre. */
+export async function moveDevice(dependencies, distanceM) {
+  dependencies.location.getCurrentPosition.mockResolvedValue({
+    ...VIENNA_CENTER,
+    lat: VIENNA_CENTER.lat + distanceM / METRES_PER_DEGREE,
+  });
+  await returnToForeground();
+}
+
+export async function pullToRefresh() {
+  await act(async () => {
+    screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh();
+  });
   await flushUpdates();
 }
 

@@ -5,9 +5,8 @@ import {
   createPageResponse,
   NETWORK_FAILURE,
 } from '../helpers/mock-api';
-import { advanceMinutes } from '../helpers/place-list';
 import { buildEvent, buildPlace } from '../helpers/record-builders';
-import { pressControl } from '../helpers/render-app';
+import { advanceMinutes, pressControl } from '../helpers/render-app';
 
 const EVENT_ROUTE = 'GET /events/event-1';
 const OPEN_AFTER_ROUTE = 'GET /events/event-1/places-open-after';

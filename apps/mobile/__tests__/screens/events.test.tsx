@@ -1,19 +1,23 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as eventTimeUtils from '../../src/utils/event-time.utils';
 import { getCardTitles, renderEvents } from '../helpers/events';
-import { createErrorResponse, createPageResponse } from '../helpers/mock-api';
 import {
-  advanceMinutes,
-  pullToRefresh,
+  createErrorResponse,
+  createPageResponse,
   withholdResponse,
-} from '../helpers/place-list';
+} from '../helpers/mock-api';
 import {
   buildEvent,
   buildExhibition,
   buildLocationInfo,
   FREE_ACCOUNT,
 } from '../helpers/record-builders';
-import { flushUpdates, pressControl } from '../helpers/render-app';
+import {
+  advanceMinutes,
+  flushUpdates,
+  pressControl,
+  pullToRefresh,
+} from '../helpers/render-app';
 
 const FRIDAY_EVENT = buildEvent({
   id: 'event-2',

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { createErrorResponse } from '../helpers/mock-api';
-import { moveDevice, withholdResponse } from '../helpers/place-list';
+import { createErrorResponse, withholdResponse } from '../helpers/mock-api';
 import {
   buildEvent,
   buildLocationInfo,
@@ -9,6 +8,7 @@ import {
   PREMIUM_ACCOUNT,
 } from '../helpers/record-builders';
 import {
+  moveDevice,
   openTab,
   pressControl,
   renderApp,

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { createErrorResponse, createPageResponse } from '../helpers/mock-api';
 import {
-  advanceMinutes,
-  getRowNames,
-  getSuggestionNames,
+  createErrorResponse,
+  createPageResponse,
   withholdResponse,
-} from '../helpers/place-list';
+} from '../helpers/mock-api';
+import { getRowNames, getSuggestionNames } from '../helpers/place-list';
 import {
   buildLocationInfo,
   buildPlace,
   buildWeather,
 } from '../helpers/record-builders';
 import {
+  advanceMinutes,
   pressControl,
   renderApp,
   restartApp,

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceMinutes,
-  getRowNames,
-  moveDevice,
-  renderPlaceList,
-  withholdResponse,
-} from '../helpers/place-list';
+import { withholdResponse } from '../helpers/mock-api';
+import { getRowNames, renderPlaceList } from '../helpers/place-list';
 import { buildPlace } from '../helpers/record-builders';
 import {
+  advanceMinutes,
+  moveDevice,
   pressControl,
   restartApp,
   returnToForeground,

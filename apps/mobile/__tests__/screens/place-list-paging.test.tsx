@@ -3,12 +3,16 @@ import * as openingStatusUtils from '../../src/utils/opening-status.utils';
 import { createErrorResponse, createPageResponse } from '../helpers/mock-api';
 import {
   getRowNames,
-  pullToRefresh,
   renderPlaceList,
   scrollPlaceList,
 } from '../helpers/place-list';
 import { buildPlace } from '../helpers/record-builders';
-import { flushUpdates, pressControl, restartApp } from '../helpers/render-app';
+import {
+  flushUpdates,
+  pressControl,
+  pullToRefresh,
+  restartApp,
+} from '../helpers/render-app';
 
 function buildPlaces(names) {
   return [...names].map(name => buildPlace({ id: name, name }));

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { createErrorResponse, createPageResponse } from '../helpers/mock-api';
+import {
+  createErrorResponse,
+  createPageResponse,
+  withholdResponse,
+} from '../helpers/mock-api';
+import { getRowNames, renderPlaceList } from '../helpers/place-list';
+import { buildPlace, PREMIUM_ACCOUNT } from '../helpers/record-builders';
 import {
   advanceMinutes,
-  getRowNames,
+  pressControl,
   pullToRefresh,
-  renderPlaceList,
-  withholdResponse,
-} from '../helpers/place-list';
-import { buildPlace, PREMIUM_ACCOUNT } from '../helpers/record-builders';
-import { pressControl } from '../helpers/render-app';
+} from '../helpers/render-app';
 
 const IN_ONE_MINUTE = '2027-02-03T12:01:00+01:00';
 

@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { createMockBilling, subscribeOnPaywall } from '../helpers/mock-billing';
-import {
-  advanceMinutes,
-  getSuggestionNames,
-  moveDevice,
-} from '../helpers/place-list';
+import { getSuggestionNames } from '../helpers/place-list';
 import {
   buildLocationInfo,
   buildWeather,
   FREE_ACCOUNT,
   PREMIUM_ACCOUNT,
 } from '../helpers/record-builders';
-import { pressControl, renderApp } from '../helpers/render-app';
+import {
+  advanceMinutes,
+  moveDevice,
+  pressControl,
+  renderApp,
+} from '../helpers/render-app';
 
 async function renderPlannedHome({
   day = 'Sat 6 Feb',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { NETWORK_FAILURE } from '../helpers/mock-api';
-import { getRowNames, withholdResponse } from '../helpers/place-list';
+import { NETWORK_FAILURE, withholdResponse } from '../helpers/mock-api';
+import { getRowNames } from '../helpers/place-list';
 import {
   buildLocationInfo,
   PREMIUM_ACCOUNT,
