@@ -33,8 +33,7 @@ export const RECURRING_JOBS: RecurringJob[] = [
   {
     name: 'send-weekly-selections',
     intervalMs: 15 * MINUTE_MS,
-    run: dependencies =>
-      sendWeeklySelections(dependencies, { isScheduleIgnored: false }),
+    run: dependencies => sendWeeklySelections(dependencies),
   },
   {
     name: 'delete-expired-sign-in-data',

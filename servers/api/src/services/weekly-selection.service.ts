@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@cityvane/shared';
-import { chunk, TimeoutError, withTimeout } from 'es-toolkit';
+import { chunk, forEachAsync, TimeoutError, withTimeout } from 'es-toolkit';
 import {
   claimDeliveries,
   deleteDelivery,
@@ -33,7 +33,7 @@ import {
 const FRIDAY = 5;
 const DUE_HOUR = 10;
 const SELECTION_WINDOW_MS = 7 * DAY_MS;
-const SUBSCRIBER_PAGE_SIZE = 200;
+const SUBSCRIBER_PAGE_SIZE = 1000;
 const PUSH_TIMEOUT_MS = 30 * SECOND_MS;
 
 /**
@@ -193,11 +193,12 @@ export async function sendWeeklySelections(
   const channels: DeliveryChannel[] = pushGateway
     ? ['push', 'email']
     : ['email'];
-  for (const channel of channels) {
+  // The channels run concurrently, so that a slow provider delays only its own.
+  await forEachAsync(channels, async channel => {
     for (const timezone of dueTimezones) {
       const weekStart = getWeekStart(now, timezone);
       await sendToAudience(context, { channel, timezone, weekStart });
     }
-  }
+  });
   return counts;
 }
