@@ -29,7 +29,7 @@ export async function queryServer(
   }
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

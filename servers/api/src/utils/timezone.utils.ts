@@ -61,7 +61,7 @@ export function fromLocalTime(
   return new Date(localMs - (matchingOffset ?? offsetBefore) * MINUTE_MS);
 }
 
-export interface OffsetChange {
+interface OffsetChange {
   startsAtMs: number;
   utcOffsetMinutes: number;
 }
