@@ -68,6 +68,10 @@ export async function createApp(
     frameworkErrors: sendError,
   });
 
+  // A phone's HTTP cache would keep account data and coordinates after Delete my data.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   await app.register(errorPlugin);
   await app.register(validationPlugin);
   await app.register(serializerPlugin);

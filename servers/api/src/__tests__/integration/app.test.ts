@@ -25,6 +25,14 @@ test.each([
   expect(response.json().error.code).toBe(expectedCode);
 });
 
+test('a response forbids HTTP caching', async () => {
+  const app = await createTestApp({ database });
+
+  const response = await app.inject('/location?lat=48.2&lng=16.37');
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 test('an unexpected error hides its message', async () => {
   const app = await createTestApp({ database, logger: createLogger('silent') });
   app.get('/failure', () => {
