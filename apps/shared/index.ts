@@ -13,6 +13,7 @@ export * from './schemas/weather.schema';
 export * from './types/clock.types';
 export * from './types/push.types';
 export * from './utils/clock.utils';
+export * from './utils/event-window.utils';
 export * from './utils/geo.utils';
 export * from './utils/url.utils';
 export * from './utils/weather.utils';

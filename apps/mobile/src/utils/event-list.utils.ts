@@ -1,5 +1,6 @@
 import {
   EVENT_WINDOWS,
+  getLastWindowDate,
   type CityEvent,
   type EventWindow,
 } from '@cityvane/shared';
@@ -50,24 +51,14 @@ export function groupEventsByDay(
   return items;
 }
 
-/** A week ends with Sunday, whose day index is 0. */
-function getLastDate(window: EventWindow, windowStart: Dayjs): Dayjs {
-  const remainingDayCounts = {
-    today: 0,
-    week: (7 - windowStart.day()) % 7,
-    month: windowStart.daysInMonth() - windowStart.date(),
-  };
-  return windowStart.startOf('day').add(remainingDayCounts[window], 'day');
-}
-
 /** Returns the first window that ends later: on a Sunday the week adds nothing to the day. */
 export function findLongerWindow(
   window: EventWindow,
   windowStart: Dayjs,
 ): EventWindow | undefined {
-  const lastDate = getLastDate(window, windowStart);
+  const lastDate = getLastWindowDate(window, windowStart);
   return EVENT_WINDOWS.find(candidate =>
-    getLastDate(candidate, windowStart).isAfter(lastDate),
+    getLastWindowDate(candidate, windowStart).isAfter(lastDate),
   );
 }
 
@@ -76,7 +67,7 @@ export function formatWindowName(
   window: EventWindow,
   { windowStart, localCurrentTime }: WindowTimes,
 ): string {
-  return windowStart.isAfter(getLastDate(window, localCurrentTime), 'day')
+  return windowStart.isAfter(getLastWindowDate(window, localCurrentTime), 'day')
     ? t(`events.plannedWindows.${window}`)
     : t(`events.windows.${window}`);
 }

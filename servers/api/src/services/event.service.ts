@@ -1,4 +1,5 @@
 import {
+  getLastWindowDate,
   PAGE_SIZE,
   RequestText,
   type CityEvent,
@@ -7,7 +8,6 @@ import {
   type Page,
 } from '@cityvane/shared';
 import { Type } from '@sinclair/typebox';
-import type { Dayjs } from 'dayjs';
 import type { Queryable } from '../db/database';
 import { findCity } from '../db/repositories/city.repository';
 import {
@@ -30,17 +30,9 @@ const EventCursorSchema = Type.Tuple([
   RequestText(200),
 ]);
 
-/** A week ends with Sunday, whose day index is 0. */
-const LAST_DATE_BY_WINDOW: Record<EventWindow, (date: Dayjs) => Dayjs> = {
-  today: date => date,
-  week: date => date.add((7 - date.day()) % 7, 'day'),
-  month: date => date.date(date.daysInMonth()),
-};
-
 /** Returns the local midnight after the window's last date. */
 function getWindowEnd(window: EventWindow, from: Date, timezone: string): Date {
-  const firstDate = toLocalTime(from, timezone).startOf('day');
-  const lastDate = LAST_DATE_BY_WINDOW[window](firstDate);
+  const lastDate = getLastWindowDate(window, toLocalTime(from, timezone));
   return fromLocalTime(lastDate.add(1, 'day'), timezone);
 }
 
