@@ -1,6 +1,6 @@
 import { App } from '@cityvane/mobile/App';
 import { SimpleMap } from '@cityvane/mobile/src/components/SimpleMap/SimpleMap';
-import { TranslucentBackground } from '@cityvane/mobile/src/components/TranslucentBackground';
+import { OpaqueBackground } from '@cityvane/mobile/src/components/OpaqueBackground';
 import type { AppDependencies } from '@cityvane/mobile/src/types/dependency.types';
 import { createFakeBilling } from '../stand-ins/billing.stand-in';
 import {
@@ -10,6 +10,7 @@ import {
 import {
   browserCacheStorage,
   browserTokenStorage,
+  createBrowserTokenStorage,
 } from '../stand-ins/browser/storage.stand-in';
 import { createFakeSystemActions } from '../stand-ins/browser/system.stand-in';
 import { createFakePushGateway } from '../stand-ins/push.stand-in';
@@ -26,10 +27,11 @@ const dependencies: AppDependencies = {
   permissions,
   location: createFakeLocation(controlClient),
   tokenStorage: browserTokenStorage,
+  unrevokedTokenStorage: createBrowserTokenStorage('keychain.unrevokedToken'),
   cacheStorage: browserCacheStorage,
   system: createFakeSystemActions(controlClient),
   MapView: SimpleMap,
-  BlurBackground: TranslucentBackground,
+  BlurBackground: OpaqueBackground,
 };
 
 renderPage(<App dependencies={dependencies} />);

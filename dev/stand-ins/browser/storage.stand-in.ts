@@ -5,11 +5,15 @@ import type {
 
 export const TOKEN_STORAGE_KEY = 'keychain.token';
 
-export const browserTokenStorage: TokenStorage = {
-  loadToken: async () => localStorage.getItem(TOKEN_STORAGE_KEY),
-  saveToken: async token => localStorage.setItem(TOKEN_STORAGE_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
-};
+export function createBrowserTokenStorage(key: string): TokenStorage {
+  return {
+    loadToken: async () => localStorage.getItem(key),
+    saveToken: async token => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
+
+export const browserTokenStorage = createBrowserTokenStorage(TOKEN_STORAGE_KEY);
 
 export const browserCacheStorage: CacheStorage = {
   getItem: async key => localStorage.getItem(key),

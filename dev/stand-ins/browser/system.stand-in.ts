@@ -18,5 +18,9 @@ export function createFakeSystemActions(client: ControlClient): SystemActions {
         name: 'addCalendarEntry',
         detail: JSON.stringify(entry, null, 2),
       }),
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
   };
 }

@@ -23,16 +23,18 @@ jest.mock('react-native-keychain', () => {
 const KEYCHAIN_QUERY = { service: 'app.cityvane.session' };
 
 function installApp() {
-  return createKeychainTokenStorage(createMemoryCacheStorage());
+  return createKeychainTokenStorage('session', createMemoryCacheStorage());
 }
 
 test('a saved token is loaded after a restart', async () => {
   const installStorage = createMemoryCacheStorage();
-  await createKeychainTokenStorage(installStorage).saveToken('token-1');
-
-  expect(await createKeychainTokenStorage(installStorage).loadToken()).toBe(
+  await createKeychainTokenStorage('session', installStorage).saveToken(
     'token-1',
   );
+
+  expect(
+    await createKeychainTokenStorage('session', installStorage).loadToken(),
+  ).toBe('token-1');
 });
 
 test('a token from an earlier install is not loaded', async () => {
@@ -64,4 +66,14 @@ test('a token cannot be restored on another device', async () => {
   expect(setGenericPassword.mock.calls[0][2].accessible).toBe(
     'AccessibleAfterFirstUnlockThisDeviceOnly',
   );
+});
+
+test("deleting one storage's token keeps another's", async () => {
+  const installStorage = createMemoryCacheStorage();
+  const tokenStorage = createKeychainTokenStorage('session', installStorage);
+  await tokenStorage.saveToken('token-1');
+
+  await createKeychainTokenStorage('other', installStorage).deleteToken();
+
+  expect(await tokenStorage.loadToken()).toBe('token-1');
 });

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 import NativeCalendarEditor from '../../src/adapters/specs/NativeCalendarEditor';
 import { systemActions } from '../../src/adapters/system.adapter';
 
@@ -75,3 +75,14 @@ test.each([
     expect(dayjs(draft.endsAtMs).format('YYYY-MM-DD')).toBe(lastDate);
   },
 );
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the %s appearance sets the colour scheme "%s"', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  systemActions.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});

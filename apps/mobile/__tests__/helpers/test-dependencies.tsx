@@ -50,11 +50,13 @@ export function createTestDependencies(overrides = {}) {
     permissions: createMockPermissions(),
     location: { getCurrentPosition: jest.fn(async () => VIENNA_CENTER) },
     tokenStorage: createMemoryTokenStorage(),
+    unrevokedTokenStorage: createMemoryTokenStorage(),
     cacheStorage: createMemoryCacheStorage(),
     system: {
       openUrl: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
       addCalendarEntry: jest.fn(async () => {}),
+      setAppearance: jest.fn(),
     },
     MapView: props => <View testID="map" {...props} />,
     BlurBackground: () => null,

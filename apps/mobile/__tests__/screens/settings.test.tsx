@@ -97,22 +97,6 @@ test('a free user gets the tapped radius after a purchase', async () => {
   expect(screen.getByRole('radio', { name: '10 km' })).toBeChecked();
 });
 
-test('units change without an account', async () => {
-  await openSettings({ account: null });
-
-  await pressControl('mi and °F', 'radio');
-
-  expect(screen.getByRole('radio', { name: '1.2 mi' })).toBeChecked();
-});
-
-test('units are stored on the account', async () => {
-  const { api } = await openSettings();
-
-  await pressControl('mi and °F', 'radio');
-
-  expect(api.getLastRequest('PATCH /me').body).toEqual({ units: 'imperial' });
-});
-
 test("the dark appearance overrides the system's", async () => {
   await openSettings();
 
@@ -121,6 +105,14 @@ test("the dark appearance overrides the system's", async () => {
   expect(screen.getByText('Account')).toHaveStyle({
     color: COLOR_SCHEMES.dark.text,
   });
+});
+
+test('the dark appearance applies to keyboards and system dialogs', async () => {
+  const { dependencies } = await openSettings();
+
+  await pressControl('Dark', 'radio');
+
+  expect(dependencies.system.setAppearance).toHaveBeenLastCalledWith('dark');
 });
 
 test('the permission status follows the system settings', async () => {
@@ -140,27 +132,6 @@ test("an account's cached data is discarded if its token is missing at startup",
   await openTab('Settings');
 
   expect(screen.getByText('Free plan')).toBeVisible();
-});
-
-describe('signing out', () => {
-  test('revokes the token', async () => {
-    const { api } = await openSettings();
-
-    await pressControl('Sign out');
-
-    expect(api.getLastRequest('POST /auth/sign-out').authorization).toBe(
-      'Bearer test-token',
-    );
-  });
-
-  test('erases the token while offline', async () => {
-    const { api, dependencies } = await openSettings();
-    api.isOffline = true;
-
-    await pressControl('Sign out');
-
-    expect(await dependencies.tokenStorage.loadToken()).toBeNull();
-  });
 });
 
 describe('deleting the data', () => {

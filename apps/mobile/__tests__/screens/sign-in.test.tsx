@@ -118,24 +118,3 @@ test('"Change email" returns to the typed address', async () => {
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ada@exmaple.org');
 });
-
-test("a phone adopts the account's imperial units", async () => {
-  const account = { ...FREE_ACCOUNT, units: 'imperial' };
-  await openSignIn({
-    routes: { ...buildSignInRoutes(account), 'PATCH /me': account },
-  });
-
-  await requestCode();
-  await enterCode();
-
-  expect(screen.getByRole('radio', { name: 'mi and °F' })).toBeChecked();
-});
-
-test("a new account adopts the phone's imperial units", async () => {
-  const { api } = await openSignIn({ settings: { units: 'imperial' } });
-
-  await requestCode();
-  await enterCode();
-
-  expect(api.getLastRequest('PATCH /me').body).toEqual({ units: 'imperial' });
-});

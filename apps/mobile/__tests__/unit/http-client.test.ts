@@ -1,4 +1,5 @@
 import { PlaceSchema } from '@cityvane/shared';
+import { AxiosError } from 'axios';
 import { createHttpClient } from '../../src/services/http-client';
 import {
   createErrorResponse,
@@ -20,9 +21,9 @@ function setUpClient(response) {
     onNoResponse: jest.fn(),
   };
   const client = createHttpClient(options);
-  const requestError = () =>
+  const getRequestError = () =>
     client.sendRequest('/resource').catch(error => error);
-  return { api, options, client, requestError };
+  return { api, options, client, getRequestError };
 }
 
 test('a request carries the bearer token', async () => {
@@ -47,9 +48,9 @@ test.each([
   [401, 'onTokenRefused'],
   [403, 'onPremiumRequired'],
 ])('status %i calls %s', async (status, callbackName) => {
-  const { options, requestError } = setUpClient(createErrorResponse(status));
+  const { options, getRequestError } = setUpClient(createErrorResponse(status));
 
-  await requestError();
+  await getRequestError();
 
   expect(options[callbackName]).toHaveBeenCalledTimes(1);
 });
@@ -58,17 +59,26 @@ test.each([
   [TIMEOUT_FAILURE, true],
   [NETWORK_FAILURE, false],
 ])('%p is reported with isTimeout=%p', async (failure, isTimeout) => {
-  const { options, requestError } = setUpClient(failure);
+  const { options, getRequestError } = setUpClient(failure);
 
-  await requestError();
+  await getRequestError();
 
   expect(options.onNoResponse).toHaveBeenCalledWith({ isTimeout });
 });
 
-test('a late 401 for a replaced token does not end the new session', async () => {
-  const { options, requestError } = setUpClient(createErrorResponse(401));
+test("Android's network error for a timeout counts as a timeout", async () => {
+  const { getRequestError } = setUpClient(() => {
+    const request = { responseText: 'timeout' };
+    throw new AxiosError('Network Error', 'ERR_NETWORK', undefined, request);
+  });
 
-  const pendingRequest = requestError();
+  expect((await getRequestError()).code).toBe('timeout');
+});
+
+test('a late 401 for a replaced token does not end the new session', async () => {
+  const { options, getRequestError } = setUpClient(createErrorResponse(401));
+
+  const pendingRequest = getRequestError();
   options.getToken.mockReturnValue('newer-token');
   await pendingRequest;
 
@@ -76,17 +86,17 @@ test('a late 401 for a replaced token does not end the new session', async () =>
 });
 
 test("a proxy's 401 page does not end the session", async () => {
-  const { options, requestError } = setUpClient(
+  const { options, getRequestError } = setUpClient(
     createRawResponse(401, '<html>Log in to the Wi-Fi</html>'),
   );
 
-  await requestError();
+  await getRequestError();
 
   expect(options.onTokenRefused).not.toHaveBeenCalled();
 });
 
 test('a serialized error does not contain the token', async () => {
-  const { requestError } = setUpClient(NETWORK_FAILURE);
+  const { getRequestError } = setUpClient(NETWORK_FAILURE);
 
-  expect(JSON.stringify(await requestError())).not.toContain('secret-token');
+  expect(JSON.stringify(await getRequestError())).not.toContain('secret-token');
 });

@@ -7,39 +7,37 @@ import {
 } from 'react-native-keychain';
 import type { CacheStorage, TokenStorage } from '../types/dependency.types';
 
-const SERVICE = 'app.cityvane.session';
-const ACCOUNT = 'session';
-const HAS_TOKEN_KEY = 'hasToken';
-
 /**
  * The iOS keychain outlives an uninstall and `installStorage` does not, so a flag there tells
  * this install's token from one that an earlier install left.
  */
 export function createKeychainTokenStorage(
+  name: string,
   installStorage: CacheStorage,
 ): TokenStorage {
+  const service = `app.cityvane.${name}`;
   return {
     async loadToken() {
-      if ((await installStorage.getItem(HAS_TOKEN_KEY)) === null) {
-        await resetGenericPassword({ service: SERVICE });
+      if ((await installStorage.getItem(service)) === null) {
+        await resetGenericPassword({ service });
         return null;
       }
-      const credentials = await getGenericPassword({ service: SERVICE });
+      const credentials = await getGenericPassword({ service });
       return credentials ? credentials.password : null;
     },
 
     async saveToken(token) {
-      await setGenericPassword(ACCOUNT, token, {
-        service: SERVICE,
+      await setGenericPassword(name, token, {
+        service,
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
-      await installStorage.setItem(HAS_TOKEN_KEY, 'true');
+      await installStorage.setItem(service, 'true');
     },
 
     async deleteToken() {
-      await installStorage.removeItem(HAS_TOKEN_KEY);
-      await resetGenericPassword({ service: SERVICE });
+      await installStorage.removeItem(service);
+      await resetGenericPassword({ service });
     },
   };
 }

@@ -2,7 +2,7 @@ import { systemClock } from '@cityvane/shared';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { SimpleMap } from '../components/SimpleMap/SimpleMap';
-import { TranslucentBackground } from '../components/TranslucentBackground';
+import { OpaqueBackground } from '../components/OpaqueBackground';
 import type { AppDependencies } from '../types/dependency.types';
 import { BlurBackground } from './BlurBackground';
 import type { BuildSettings } from './build-settings';
@@ -20,6 +20,7 @@ export function createNativeDependencies({
     throw new Error('API_BASE_URL was not set when Metro built this bundle.');
   }
   const isIos = Platform.OS === 'ios';
+  const installStorage = createAsyncStorage('install');
 
   return {
     apiBaseUrl,
@@ -28,11 +29,15 @@ export function createNativeDependencies({
     pushGateway: null,
     permissions: createPermissions(),
     location: locationProvider,
-    tokenStorage: createKeychainTokenStorage(createAsyncStorage('install')),
+    tokenStorage: createKeychainTokenStorage('session', installStorage),
+    unrevokedTokenStorage: createKeychainTokenStorage(
+      'unrevokedSession',
+      installStorage,
+    ),
     cacheStorage: createAsyncStorage('cache'),
     system: systemActions,
     // On Android, react-native-maps crashes without a key and the blur view crashes in navigation.
     MapView: isIos || googleMapsApiKey ? NativeMap : SimpleMap,
-    BlurBackground: isIos ? BlurBackground : TranslucentBackground,
+    BlurBackground: isIos ? BlurBackground : OpaqueBackground,
   };
 }

@@ -1,4 +1,4 @@
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 import type { CalendarEntry, SystemActions } from '../types/dependency.types';
 import NativeCalendarEditor, {
   type EventDraft,
@@ -43,5 +43,11 @@ export const systemActions: SystemActions = {
 
   async addCalendarEntry(entry) {
     await NativeCalendarEditor.openEditor(toEventDraft(entry));
+  },
+
+  setAppearance(appearance) {
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
   },
 };

@@ -4,7 +4,6 @@ import {
   type PurchaseReceipt,
 } from '@cityvane/shared';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 import { useHttpClient } from '../contexts/HttpClientContext';
 import { ACCOUNT_QUERY_KEY } from '../services/query-client';
 import { removeUnsentReceipt } from '../store/receipt.slice';
@@ -12,7 +11,7 @@ import { cacheAccount } from '../store/session.thunks';
 import { useAppSelector, useAppStore } from '../store/store.hooks';
 import { getErrorCode } from '../utils/error.utils';
 import { useAccount } from './useAccount';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useBackgroundSync } from './useBackgroundSync';
 
 interface ReceiptActions {
   submitReceipt(receipt: PurchaseReceipt): Promise<Account>;
@@ -64,22 +63,6 @@ export function useHasUnsentReceipt(): boolean {
   );
 }
 
-/** Submits a stored receipt at startup and sign-in, on reconnection and on return to the foreground. */
 export function useReceiptRetry(): void {
-  const { submitUnsentReceipt } = useReceipts();
-  const accountId = useAccount().data?.id;
-  const isOffline = useAppSelector(state => state.session.isOffline);
-
-  function retrySubmission(): void {
-    // After a failure the receipt stays stored for the next attempt.
-    submitUnsentReceipt().catch(() => null);
-  }
-
-  const onOnline = useEffectEvent(retrySubmission);
-  useEffect(() => {
-    if (!isOffline) {
-      onOnline();
-    }
-  }, [accountId, isOffline]);
-  useForegroundEffect(retrySubmission);
+  useBackgroundSync(useReceipts().submitUnsentReceipt);
 }

@@ -3,7 +3,6 @@ import {
   SECOND_MS,
   SessionSchema,
   SIGN_IN_CODE_LENGTH,
-  type Session,
 } from '@cityvane/shared';
 import { Value } from '@sinclair/typebox/value';
 import { useMutation } from '@tanstack/react-query';
@@ -12,10 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { useHttpClient } from '../contexts/HttpClientContext';
 import { startSession } from '../store/session.thunks';
-import { useAppStore } from '../store/store.hooks';
+import { useAppDispatch } from '../store/store.hooks';
 import { getErrorCode } from '../utils/error.utils';
 import { describeSignInError, parseSignInCode } from '../utils/sign-in.utils';
-import { useSetUnits } from './useSetUnits';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
@@ -41,23 +39,11 @@ export interface SignInFormState {
   changeEmail(): void;
 }
 
-function useStartSession(): (session: Session) => Promise<void> {
-  const store = useAppStore();
-  const setUnits = useSetUnits();
-  return async session => {
-    await store.dispatch(startSession(session));
-    // Metric is the default of both, so where they differ the user has chosen imperial.
-    if (session.account.units !== store.getState().settings.units) {
-      setUnits('imperial');
-    }
-  };
-}
-
 export function useSignInForm(onSignedIn: () => void): SignInFormState {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const httpClient = useHttpClient();
-  const applySession = useStartSession();
+  const dispatch = useAppDispatch();
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
@@ -83,7 +69,7 @@ export function useSignInForm(onSignedIn: () => void): SignInFormState {
           method: 'POST',
           data: { email: sentCode?.email, code: enteredCode },
         })
-        .then(applySession),
+        .then(session => dispatch(startSession(session))),
     onError: failure => {
       setError(describeSignInError(failure));
       if (getErrorCode(failure) === 'invalid_code') {

@@ -14,15 +14,11 @@ import { Icon, type IconDefinition } from '../components/Icon';
 import { MIN_HEIGHTS, TYPOGRAPHY } from '../constants/theme.constants';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { useAppTheme } from '../contexts/ThemeContext';
-import { useAccount } from '../hooks/useAccount';
-import { useDeviceLocationRefresh } from '../hooks/useDeviceLocationRefresh';
-import { useNotificationOpening } from '../hooks/useNotificationOpening';
-import { usePlannedTimeConversion } from '../hooks/usePlannedTimeConversion';
-import { useReconnect } from '../hooks/useReconnect';
 import { EventsScreen } from '../screens/EventsScreen';
 import { GuideScreen } from '../screens/GuideScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { BackgroundTasks } from './BackgroundTasks';
 import { HomeNavigator } from './HomeNavigator';
 import type { MainTabParams } from './navigation.types';
 
@@ -46,55 +42,52 @@ export function MainTabNavigator(): ReactElement {
   const { colors } = useAppTheme();
   const { BlurBackground } = useDependencies();
   const insets = useSafeAreaInsets();
-  // Keeps the account current on every tab.
-  useAccount();
-  useDeviceLocationRefresh();
-  useNotificationOpening();
-  usePlannedTimeConversion();
-  useReconnect();
 
   return (
-    <MainTabs.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarBackground: () => <BlurBackground />,
-        tabBarStyle: {
-          position: 'absolute',
-          height: MIN_HEIGHTS.tabBar + insets.bottom,
-          elevation: 0,
-        },
-        tabBarLabelStyle: TYPOGRAPHY.badge,
-        tabBarLabelPosition: 'below-icon',
-        // Five scaled labels do not fit. The platforms' own tab bars do not scale either.
-        tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: colors.textMuted,
-      }}
-    >
-      <MainTabs.Screen
-        name="HomeTab"
-        component={HomeNavigator}
-        options={createTabOptions(t('common.tabs.home'), faHouse)}
-      />
-      <MainTabs.Screen
-        name="Events"
-        component={EventsScreen}
-        options={createTabOptions(t('common.tabs.events'), faCalendarDays)}
-      />
-      <MainTabs.Screen
-        name="Guide"
-        component={GuideScreen}
-        options={createTabOptions(t('common.tabs.guide'), faBookOpen)}
-      />
-      <MainTabs.Screen
-        name="Saved"
-        component={SavedScreen}
-        options={createTabOptions(t('common.tabs.saved'), faBookmark)}
-      />
-      <MainTabs.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={createTabOptions(t('common.tabs.settings'), faGear)}
-      />
-    </MainTabs.Navigator>
+    <>
+      <BackgroundTasks />
+      <MainTabs.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarBackground: () => <BlurBackground />,
+          tabBarStyle: {
+            position: 'absolute',
+            height: MIN_HEIGHTS.tabBar + insets.bottom,
+            elevation: 0,
+          },
+          tabBarLabelStyle: TYPOGRAPHY.badge,
+          tabBarLabelPosition: 'below-icon',
+          // Five scaled labels do not fit. The platforms' own tab bars do not scale either.
+          tabBarAllowFontScaling: false,
+          tabBarInactiveTintColor: colors.textMuted,
+        }}
+      >
+        <MainTabs.Screen
+          name="HomeTab"
+          component={HomeNavigator}
+          options={createTabOptions(t('common.tabs.home'), faHouse)}
+        />
+        <MainTabs.Screen
+          name="Events"
+          component={EventsScreen}
+          options={createTabOptions(t('common.tabs.events'), faCalendarDays)}
+        />
+        <MainTabs.Screen
+          name="Guide"
+          component={GuideScreen}
+          options={createTabOptions(t('common.tabs.guide'), faBookOpen)}
+        />
+        <MainTabs.Screen
+          name="Saved"
+          component={SavedScreen}
+          options={createTabOptions(t('common.tabs.saved'), faBookmark)}
+        />
+        <MainTabs.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={createTabOptions(t('common.tabs.settings'), faGear)}
+        />
+      </MainTabs.Navigator>
+    </>
   );
 }

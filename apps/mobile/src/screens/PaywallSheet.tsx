@@ -9,7 +9,6 @@ import {
 import { useIsSignedIn } from '../hooks/useAccount';
 import { useBillingPlans } from '../hooks/useBillingPlans';
 import { useCheckout } from '../hooks/useCheckout';
-import { useReceiptRetry } from '../hooks/useReceipts';
 import { useSignInForm } from '../hooks/useSignInForm';
 import { PaywallFooter } from './Paywall/PaywallFooter';
 import { PaywallOffer } from './Paywall/PaywallOffer';
@@ -19,8 +18,8 @@ import { SignInForm } from './shared/SignInForm';
 
 export function PaywallSheet(): ReactElement | null {
   const request = usePaywallRequest();
-  useReceiptRetry();
-  return request && <RequestedPaywall {...request} />;
+  // iOS does not present a modal over another. The key lets a later request try again.
+  return request && <RequestedPaywall key={request.feature} {...request} />;
 }
 
 function RequestedPaywall({

@@ -21,10 +21,13 @@ interface HttpClientOptions {
   onNoResponse(failure: { isTimeout: boolean }): void;
 }
 
-type RequestOptions = Pick<
+interface RequestOptions extends Pick<
   AxiosRequestConfig,
   'method' | 'params' | 'data' | 'signal'
->;
+> {
+  /** Replaces the current session's token. */
+  token?: string;
+}
 
 /** Every method rejects with a RequestError. */
 export interface HttpClient {
@@ -43,11 +46,20 @@ export interface HttpClient {
   sendRequest(url: string, options?: RequestOptions): Promise<void>;
 }
 
+function toAuthorization(token: string | null): string | undefined {
+  return token === null ? undefined : `Bearer ${token}`;
+}
+
+/** Android reports a timeout as a network error, with OkHttp's message as the response text. */
+function isTimeoutError({ code, request }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+}
+
 function toRequestError(error: AxiosError): RequestError {
   if (!error.response) {
     return new RequestError(
       null,
-      error.code === 'ETIMEDOUT' ? 'timeout' : 'no_response',
+      isTimeoutError(error) ? 'timeout' : 'no_response',
     );
   }
   const { status, data } = error.response;
@@ -66,17 +78,13 @@ export function createHttpClient(clientOptions: HttpClientOptions): HttpClient {
     transitional: { clarifyTimeoutError: true },
   });
 
-  function getAuthorization(): string | undefined {
-    const token = clientOptions.getToken();
-    return token === null ? undefined : `Bearer ${token}`;
-  }
-
   function handleFailure(error: AxiosError): never {
     const requestError = toRequestError(error);
     // A late reply to an earlier session's request says nothing about the current session.
     const isObsolete =
       error.code === 'ERR_CANCELED' ||
-      error.config?.headers.Authorization !== getAuthorization();
+      error.config?.headers.Authorization !==
+        toAuthorization(clientOptions.getToken());
     // A proxy's or a Wi-Fi portal's own 401 or 403 page is not the API's refusal.
     if (isObsolete || requestError.code === 'invalid_response') {
       throw requestError;
@@ -98,14 +106,16 @@ export function createHttpClient(clientOptions: HttpClientOptions): HttpClient {
     return response;
   }, handleFailure);
 
-  function request(
+  function fetchResponse(
     url: string,
-    options?: RequestOptions,
+    { token, ...config }: RequestOptions = {},
   ): Promise<{ status: number; data: unknown }> {
     return instance.request({
       url,
-      ...options,
-      headers: { Authorization: getAuthorization() },
+      ...config,
+      headers: {
+        Authorization: toAuthorization(token ?? clientOptions.getToken()),
+      },
     });
   }
 
@@ -114,7 +124,7 @@ export function createHttpClient(clientOptions: HttpClientOptions): HttpClient {
     schema: TSchema,
     options?: RequestOptions,
   ): Promise<Body> {
-    const { status, data } = await request(url, options);
+    const { status, data } = await fetchResponse(url, options);
     if (!Value.Check(schema, data)) {
       throw new RequestError(status, 'invalid_response');
     }
@@ -133,7 +143,7 @@ export function createHttpClient(clientOptions: HttpClientOptions): HttpClient {
     requestPage: (url, itemSchema, options) =>
       requestBody(url, PageResponse(itemSchema), options),
     sendRequest: async (url, options) => {
-      await request(url, options);
+      await fetchResponse(url, options);
     },
   };
 }

@@ -11,3 +11,12 @@ export class RequestError extends Error {
     this.code = code;
   }
 }
+
+/** False for a proxy's or a Wi-Fi portal's own 401 page. */
+export function isTokenRefusedError(error: unknown): boolean {
+  return (
+    error instanceof RequestError &&
+    error.status === 401 &&
+    error.code !== 'invalid_response'
+  );
+}

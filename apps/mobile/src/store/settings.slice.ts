@@ -5,12 +5,15 @@ import type { ColorScheme } from '../constants/theme.constants';
 export interface SettingsState {
   hasCompletedOnboarding: boolean;
   units: Units;
+  /** True from a choice of `units` on this phone until an account has stored it. */
+  hasUnsentUnits: boolean;
   appearance: ColorScheme | 'system';
 }
 
 const initialState: SettingsState = {
   hasCompletedOnboarding: false,
   units: 'metric',
+  hasUnsentUnits: false,
   appearance: 'system',
 };
 

@@ -7,6 +7,7 @@ import type {
   PushGateway,
 } from '@cityvane/shared';
 import type { ComponentType } from 'react';
+import type { ColorScheme } from '../constants/theme.constants';
 
 /** "denied" means that only the system settings can grant it; "undetermined" can be requested. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
@@ -67,6 +68,8 @@ export interface SystemActions {
   shareText(content: { title: string; message: string }): Promise<void>;
   /** Opens the system's event editor with `entry` filled in. */
   addCalendarEntry(entry: CalendarEntry): Promise<void>;
+  /** Applies to what the system draws for the app, such as keyboards and dialogs. */
+  setAppearance(appearance: ColorScheme | 'system'): void;
 }
 
 export interface MapProps {
@@ -90,6 +93,8 @@ export interface AppDependencies {
   permissions: Permissions;
   location: LocationProvider;
   tokenStorage: TokenStorage;
+  /** Holds the token of an ended session until the server has revoked it. */
+  unrevokedTokenStorage: TokenStorage;
   cacheStorage: CacheStorage;
   system: SystemActions;
   MapView: ComponentType<MapProps>;

@@ -9,7 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme.constants';
 import { useIsPremium } from '../../hooks/useAccount';
 import { useRequirePremium } from '../../hooks/useRequirePremium';
-import { useSetUnits } from '../../hooks/useSetUnits';
+import { useSetUnits } from '../../hooks/useUnits';
 import { updateSearch } from '../../store/search.slice';
 import { useAppDispatch, useAppSelector } from '../../store/store.hooks';
 import { formatDistance } from '../../utils/unit.utils';
