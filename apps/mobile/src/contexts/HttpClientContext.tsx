@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   useMemo,
@@ -7,10 +6,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createHttpClient, type HttpClient } from '../services/http-client';
-import { ACCOUNT_QUERY_KEY } from '../services/query-client';
-import { resetPremiumOptions } from '../store/search.slice';
 import { setOffline } from '../store/session.slice';
-import { endSession } from '../store/session.thunks';
+import { endSession, handlePremiumRefusal } from '../store/session.thunks';
 import { useAppStore } from '../store/store.hooks';
 import { useDependencies } from './DependenciesContext';
 import { useSetPaywallRequest } from './PaywallContext';
@@ -26,7 +23,6 @@ export function HttpClientProvider({
   const { t } = useTranslation();
   const { apiBaseUrl } = useDependencies();
   const store = useAppStore();
-  const queryClient = useQueryClient();
   const showToast = useShowToast();
   const setPaywallRequest = useSetPaywallRequest();
 
@@ -41,8 +37,7 @@ export function HttpClientProvider({
           showToast({ message: t('common.errors.signedOut') });
         },
         onPremiumRequired: () => {
-          store.dispatch(resetPremiumOptions());
-          queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+          store.dispatch(handlePremiumRefusal());
           setPaywallRequest(
             openRequest => openRequest ?? { feature: 'general' },
           );
@@ -59,7 +54,7 @@ export function HttpClientProvider({
           store.dispatch(setOffline(true));
         },
       }),
-    [apiBaseUrl, queryClient, setPaywallRequest, showToast, store, t],
+    [apiBaseUrl, setPaywallRequest, showToast, store, t],
   );
 
   return <HttpClientContext value={httpClient}>{children}</HttpClientContext>;

@@ -4,7 +4,7 @@ import {
   discardQueries,
   QUERY_CACHE_KEY,
 } from '../services/query-client';
-import { resetSearch } from './search.slice';
+import { resetPremiumOptions, resetSearch } from './search.slice';
 import { setToken } from './session.slice';
 import type { AppThunk } from './store';
 
@@ -25,6 +25,20 @@ export function cacheAccount(account: Account): AppThunk {
       queryClient.getQueryData<Account>(ACCOUNT_QUERY_KEY) ?? account;
     if (getState().session.token !== null && sessionAccount.id === account.id) {
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+    }
+  };
+}
+
+/** Reloads the account after a 403. If that fails, the refusal overrides the cached account. */
+export function handlePremiumRefusal(): AppThunk {
+  return async (dispatch, _getState, { queryClient }) => {
+    dispatch(resetPremiumOptions());
+    await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+    if (queryClient.getQueryState(ACCOUNT_QUERY_KEY)?.status === 'error') {
+      queryClient.setQueryData<Account>(
+        ACCOUNT_QUERY_KEY,
+        account => account && { ...account, isPremium: false },
+      );
     }
   };
 }
