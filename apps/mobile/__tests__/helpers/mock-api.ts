@@ -23,6 +23,7 @@ export function installMockApi(routes) {
   const requests = [];
   const api = {
     routes,
+    requests,
     isOffline: false,
     getRequests: route => requests.filter(request => request.route === route),
     getLastRequest: route => api.getRequests(route).at(-1),

@@ -102,13 +102,16 @@ test('Open now becomes Open then', async () => {
 test('the place list shows the planned time', async () => {
   await renderPlannedHome();
 
-  await pressControl('Bars');
+  await pressControl('All places');
 
   expect(screen.getByText('Sat 6 Feb, 19:00')).toBeVisible();
 });
 
 test('one tap returns to the current time', async () => {
-  const { api } = await renderPlannedHome();
+  const { api } = await renderApp({
+    account: PREMIUM_ACCOUNT,
+    search: { referenceTime: '2027-02-06T18:00:00.000Z' },
+  });
 
   await pressControl('Back to now');
 

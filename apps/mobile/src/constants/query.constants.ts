@@ -8,3 +8,11 @@ export const STALE_TIMES = {
   /** Cities and their timezones. */
   long: 30 * MINUTE_MS,
 };
+
+/** For a query that is enabled only while its screen is focused. A return to it refetches stale data. */
+export const POLLING_OPTIONS = {
+  staleTime: STALE_TIMES.medium,
+  refetchInterval: STALE_TIMES.medium,
+  refetchOnMount: 'always',
+  refetchOnWindowFocus: 'always',
+} as const;

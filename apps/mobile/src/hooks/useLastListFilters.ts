@@ -1,8 +1,7 @@
 import type { PlacesQuery } from '@cityvane/shared';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCurrentTime } from '../contexts/CurrentTimeContext';
 import type { SearchState } from '../store/search.slice';
-import { applyOpenFilter, listUniquePlaces } from '../utils/place-list.utils';
+import { listUniquePlaces } from '../utils/place-list.utils';
 import { listCachedLists } from './usePlaces';
 
 type ListFilters = Pick<
@@ -19,27 +18,22 @@ export function useLastListFilters({
   referenceTime,
 }: PlacesQuery): ListFilters | null {
   const queryClient = useQueryClient();
-  const currentTime = useCurrentTime();
-  for (const { queryKey, data } of listCachedLists(queryClient, {
+  const lastList = listCachedLists(queryClient, {
     lat,
     lng,
     source,
     radiusM,
     referenceTime,
-  })) {
-    const {
-      category = null,
-      sort = 'distance',
-      openNow = false,
-      wheelchair = false,
-      diet = null,
-    } = queryKey[1] as Partial<ListFilters>;
-    if (
-      applyOpenFilter(listUniquePlaces(data.pages), openNow, currentTime)
-        .length > 0
-    ) {
-      return { category, sort, openNow, wheelchair, diet };
-    }
+  }).find(({ data }) => listUniquePlaces(data.pages).length > 0);
+  if (!lastList) {
+    return null;
   }
-  return null;
+  const {
+    category = null,
+    sort = 'distance',
+    openNow = false,
+    wheelchair = false,
+    diet = null,
+  } = lastList.queryKey[1] as Partial<ListFilters>;
+  return { category, sort, openNow, wheelchair, diet };
 }

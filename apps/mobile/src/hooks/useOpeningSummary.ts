@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { useCurrentTime } from '../contexts/CurrentTimeContext';
 import { useHttpClient } from '../contexts/HttpClientContext';
 import { hasOpenedOrClosed } from '../utils/opening-status.utils';
+import { PLACES_QUERY_KEY } from './usePlaces';
 
 /** Explains why the Open now list for `query` is empty, and reloads it when the next place opens. */
 export function useOpeningSummary(
@@ -32,7 +33,7 @@ export function useOpeningSummary(
     : false;
   useEffect(() => {
     if (hasOpened) {
-      queryClient.invalidateQueries({ queryKey: ['places'] });
+      queryClient.invalidateQueries({ queryKey: PLACES_QUERY_KEY });
     }
   }, [hasOpened, queryClient]);
 

@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useHttpClient } from '../contexts/HttpClientContext';
+import { PLACES_QUERY_KEY } from './usePlaces';
 import { useReferenceTime } from './useReferenceTime';
 import { useShowError } from './useShowError';
 
@@ -62,7 +63,7 @@ export function useRatePlace(
       ),
     onSuccess: (_result, userRating) => {
       updateCachedPlaceDetail(queryClient, placeId, { userRating });
-      queryClient.invalidateQueries({ queryKey: ['places'] });
+      queryClient.invalidateQueries({ queryKey: PLACES_QUERY_KEY });
     },
     onError: error => showError(error),
   });

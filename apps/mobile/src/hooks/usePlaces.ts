@@ -6,6 +6,7 @@ import {
   type Place,
   type PlacesQuery,
 } from '@cityvane/shared';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useQueryClient,
@@ -14,7 +15,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { STALE_TIMES } from '../constants/query.constants';
+import { POLLING_OPTIONS } from '../constants/query.constants';
 import { useCurrentTime } from '../contexts/CurrentTimeContext';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { useHttpClient } from '../contexts/HttpClientContext';
@@ -23,13 +24,11 @@ import {
   type NearbyCacheEntry,
 } from '../services/nearby-cache';
 import { getPersistenceOptions } from '../services/query-client';
-import { hasOpenedOrClosed } from '../utils/opening-status.utils';
-import {
-  applyOpenFilter,
-  listUniquePlaces,
-  updateDistances,
-} from '../utils/place-list.utils';
+import { hasOpenedOrClosed, isStillOpen } from '../utils/opening-status.utils';
+import { listUniquePlaces, updateDistances } from '../utils/place-list.utils';
 import { isOlderThan } from '../utils/time.utils';
+
+export const PLACES_QUERY_KEY = ['places'];
 
 /** Three missed refetches. After that, a list's opening statuses are no longer shown. */
 const MAX_STATUS_AGE_MS = 15 * MINUTE_MS;
@@ -62,8 +61,9 @@ export interface PlacesResult {
 function usePlacePages({ lat, lng, ...options }: PlacesQuery): PlacePagesQuery {
   const httpClient = useHttpClient();
   const { clock } = useDependencies();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
-    queryKey: ['places', options, { lat, lng }],
+    queryKey: [...PLACES_QUERY_KEY, options, { lat, lng }],
     queryFn: async ({ pageParam, signal }) => ({
       ...(await httpClient.requestPage('/places', PlaceSchema, {
         params: { lat, lng, ...options, cursor: pageParam },
@@ -73,8 +73,8 @@ function usePlacePages({ lat, lng, ...options }: PlacesQuery): PlacePagesQuery {
     }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    staleTime: 0,
-    refetchInterval: STALE_TIMES.medium,
+    enabled: isFocused,
+    ...POLLING_OPTIONS,
     ...getPersistenceOptions(8),
   });
 }
@@ -86,7 +86,7 @@ export function listCachedLists(
 ): NearbyCacheEntry<PlacePages>[] {
   return listNearbyCacheEntries<PlacePages>(
     queryClient,
-    ['places', options],
+    [...PLACES_QUERY_KEY, options],
     { lat, lng },
     FREE_RADIUS_M,
   );
@@ -119,7 +119,11 @@ export function usePlaces(query: PlacesQuery): PlacesResult {
   const loadedPlaces = data
     ? listUniquePlaces(pages)
     : updateDistances(listUniquePlaces(pages), query);
-  const places = applyOpenFilter(loadedPlaces, query.openNow, currentTime);
+  // A list that could not be refreshed stays whole. It has a banner and no opening statuses.
+  const places =
+    query.openNow && error === null
+      ? loadedPlaces.filter(place => isStillOpen(place, currentTime))
+      : loadedPlaces;
 
   // A response holds only each place's next change, so the one after it needs a new request.
   const hasStatusChanged = loadedPlaces.some(place =>

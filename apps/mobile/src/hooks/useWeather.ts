@@ -1,6 +1,7 @@
 import { WeatherSnapshotSchema, type WeatherSnapshot } from '@cityvane/shared';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { STALE_TIMES } from '../constants/query.constants';
+import { POLLING_OPTIONS } from '../constants/query.constants';
 import { useCurrentTime } from '../contexts/CurrentTimeContext';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { useHttpClient } from '../contexts/HttpClientContext';
@@ -26,6 +27,7 @@ export function useWeather(): WeatherResult {
   const httpClient = useHttpClient();
   const queryClient = useQueryClient();
   const { clock } = useDependencies();
+  const isFocused = useIsFocused();
   const currentTime = useCurrentTime();
   const referenceTime = useReferenceTime();
   const point = useSearchPoint();
@@ -42,9 +44,8 @@ export function useWeather(): WeatherResult {
       // The age is measured on the phone's clock, which may differ from the server's.
       fetchedAt: clock.getCurrentTime().toISOString(),
     }),
-    enabled: coordinates !== null,
-    staleTime: 0,
-    refetchInterval: STALE_TIMES.medium,
+    enabled: isFocused && coordinates !== null,
+    ...POLLING_OPTIONS,
     ...getPersistenceOptions(3),
   });
 
@@ -60,5 +61,7 @@ export function useWeather(): WeatherResult {
   const isUnavailable = getErrorCode(error) === 'weather_unavailable';
   const weather =
     snapshot && !isUnavailable ? getValidWeather(snapshot, currentTime) : null;
-  return { weather, isLoading: !weather && !error && isFetching, refetch };
+  // An unfocused screen is visible during a back gesture, before its request starts.
+  const isLoading = !weather && !error && (isFetching || !isFocused);
+  return { weather, isLoading, refetch };
 }

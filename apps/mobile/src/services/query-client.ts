@@ -20,9 +20,10 @@ export const QUERY_CACHE_KEY = 'cityvane.queries.v1';
 /** Bounds the cache's size, and the requests that refresh a restored list page by page. */
 const MAX_PERSISTED_PAGE_COUNT = 3;
 
+// iOS is "inactive" under a system prompt or Control Centre, which is no reason to refetch.
 focusManager.setEventListener(setFocused => {
   const subscription = AppState.addEventListener('change', status =>
-    setFocused(status === 'active'),
+    setFocused(status !== 'background'),
   );
   return () => subscription.remove();
 });

@@ -4,7 +4,6 @@ import {
   type Place,
   type PlacesQuery,
 } from '@cityvane/shared';
-import { isStillOpen } from './opening-status.utils';
 
 /** A place appears on two pages when its rating changed between the requests. */
 export function listUniquePlaces(pages: Page<Place>[]): Place[] {
@@ -21,15 +20,4 @@ export function updateDistances(places: Place[], query: PlacesQuery): Place[] {
   return query.sort === 'rating'
     ? updatedPlaces
     : updatedPlaces.sort((a, b) => a.distanceM - b.distanceM);
-}
-
-/** Removes from an Open now list the places that have closed since it was fetched. */
-export function applyOpenFilter(
-  places: Place[],
-  openNow: boolean | undefined,
-  currentTime: Date,
-): Place[] {
-  return openNow
-    ? places.filter(place => isStillOpen(place, currentTime))
-    : places;
 }
