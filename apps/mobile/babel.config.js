@@ -1,3 +1,5 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
 /** Android release builds and iOS both block plain HTTP, so such a release could not load data. */
 function assertHttpsApiBaseUrl() {
   const apiBaseUrl = process.env.API_BASE_URL ?? '';
@@ -13,7 +15,13 @@ module.exports = api => {
     assertHttpsApiBaseUrl();
   }
   return {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        // Without a version, Babel copies its newer helpers into every module that needs them.
+        { enableBabelRuntime: babelRuntimeVersion },
+      ],
+    ],
     plugins: [
       [
         'transform-inline-environment-variables',

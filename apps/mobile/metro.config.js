@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -12,7 +13,11 @@ function resolveRequest(context, moduleName, platform) {
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // The repository root holds the hoisted node_modules and the other workspaces.
   watchFolders: [path.resolve(__dirname, '../..')],
-  // Babel inlines these settings, so a change must invalidate the transform cache.
-  cacheVersion: `${process.env.API_BASE_URL} ${process.env.GOOGLE_MAPS_API_KEY}`,
+  // Metro's transform cache tracks neither Babel's configuration nor the settings that it inlines.
+  cacheVersion: [
+    readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8'),
+    process.env.API_BASE_URL,
+    process.env.GOOGLE_MAPS_API_KEY,
+  ].join(),
   resolver: { resolveRequest },
 });
