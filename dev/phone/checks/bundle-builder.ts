@@ -8,6 +8,9 @@ import { APP_DIRECTORY, CLI_PATH } from '../react-native-cli';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 
+/** Bundles with the same value share Metro's transform cache. */
+export const API_BASE_URL = 'https://api.cityvane.example';
+
 export interface Bundle {
   code: string;
   /** Absolute paths, indexed by Metro's module id. */
@@ -16,10 +19,9 @@ export interface Bundle {
 
 interface BundleOptions {
   platform: (typeof PLATFORMS)[number];
-  apiBaseUrl: string;
+  apiBaseUrl?: string;
   entryPath?: string;
   metroConfigPath?: string;
-  isDev?: boolean;
 }
 
 const HERMES_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
@@ -60,10 +62,9 @@ export async function runCli(
 /** Bundles as Gradle and Xcode do for Hermes, which is without minification. */
 export function buildBundle({
   platform,
-  apiBaseUrl,
+  apiBaseUrl = API_BASE_URL,
   entryPath = path.join(APP_DIRECTORY, 'index.js'),
   metroConfigPath = path.join(APP_DIRECTORY, 'metro.config.js'),
-  isDev = false,
 }: BundleOptions): Promise<Bundle> {
   return withTemporaryDirectory(async directory => {
     const bundlePath = path.join(directory, 'index.bundle');
@@ -74,7 +75,7 @@ export function buildBundle({
         `--platform=${platform}`,
         `--entry-file=${entryPath}`,
         `--config=${metroConfigPath}`,
-        `--dev=${isDev}`,
+        '--dev=false',
         '--minify=false',
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${sourceMapPath}`,

@@ -3,14 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { DEV_METRO_CONFIG_PATH } from '../react-native-cli';
 import { PLATFORMS, buildBundle } from './bundle-builder';
 
-describe.each(PLATFORMS)('the dev entry on %s', platform => {
+describe.concurrent.each(PLATFORMS)('the dev entry on %s', platform => {
   it('bundles with the real adapters and the billing and push stand-ins', async () => {
     const bundle = await buildBundle({
       platform,
-      apiBaseUrl: 'http://localhost:4000',
       entryPath: path.resolve(import.meta.dirname, '../index.tsx'),
       metroConfigPath: DEV_METRO_CONFIG_PATH,
-      isDev: true,
     });
 
     expect(

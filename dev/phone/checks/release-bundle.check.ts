@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
+  API_BASE_URL,
   PLATFORMS,
   buildBundle,
   measureBytecodeSize,
@@ -9,14 +10,13 @@ import {
 import { findModuleFailures } from './bundle-evaluator';
 
 const MAX_BYTECODE_BYTES = 3_800_000;
-const API_BASE_URL = 'https://api.cityvane.example';
 const DEV_DIRECTORY = path.resolve(import.meta.dirname, '../..') + path.sep;
 
-describe.each(PLATFORMS)('the %s release bundle', platform => {
+describe.concurrent.each(PLATFORMS)('the %s release bundle', platform => {
   let bundle: Bundle;
 
   beforeAll(async () => {
-    bundle = await buildBundle({ platform, apiBaseUrl: API_BASE_URL });
+    bundle = await buildBundle({ platform });
   });
 
   it('compiles to at most 3.8 MB of Hermes bytecode', async ({ annotate }) => {
@@ -73,7 +73,7 @@ describe.each(PLATFORMS)('the %s release bundle', platform => {
   });
 });
 
-describe('a release build', () => {
+describe.concurrent('a release build', () => {
   it.each(['', 'http://api.cityvane.example', 'https://'])(
     'refuses API_BASE_URL="%s"',
     async apiBaseUrl => {
