@@ -3,7 +3,7 @@ import { BlurBackground } from '../../src/adapters/BlurBackground';
 import { createNativeDependencies } from '../../src/adapters/native-dependencies';
 import { NativeMap } from '../../src/adapters/NativeMap';
 import { SimpleMap } from '../../src/components/SimpleMap/SimpleMap';
-import { TranslucentBackground } from '../../src/components/TranslucentBackground';
+import { OpaqueBackground } from '../../src/components/OpaqueBackground';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
@@ -52,7 +52,7 @@ test('with a Maps key, both platforms get the native map', () => {
 
 test('only iOS blurs the tab bar', () => {
   expect(createNativeDependencies(SETTINGS).BlurBackground).toBe(
-    Platform.select({ ios: BlurBackground, android: TranslucentBackground }),
+    Platform.select({ ios: BlurBackground, android: OpaqueBackground }),
   );
 });
 
