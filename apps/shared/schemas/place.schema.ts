@@ -94,6 +94,8 @@ export const PlaceDetailSchema = Type.Object({
   /** Weekdays with unknown time. Without an opening period they are not "closed". */
   unknownHoursDays: Type.Array(Type.Integer({ minimum: 0, maximum: 6 })),
   photos: Type.Array(PlacePhotoSchema),
+  /** The local currency's sign for `price`. Null if the currency has no one-character sign. */
+  priceSymbol: Nullable(Type.String()),
   website: Nullable(Type.String()),
   phone: Nullable(Type.String()),
   isSaved: Type.Boolean(),

@@ -82,6 +82,7 @@ export function buildPlaceDetail(overrides = {}) {
     firstDay: 3,
     unknownHoursDays: [],
     price: null,
+    priceSymbol: '€',
     photoUrls: [],
     photos: [],
     website: null,

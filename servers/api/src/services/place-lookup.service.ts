@@ -8,6 +8,7 @@ import {
   listPlacesByIds,
 } from '../db/repositories/place-lookup.repository';
 import type { AppDependencies } from '../types/dependency.types';
+import { findPriceSymbol } from '../utils/currency.utils';
 import { parseOptionalOrigin } from '../utils/origin.utils';
 import { createPlaceNotFoundError } from '../utils/place-error';
 import {
@@ -72,6 +73,7 @@ export async function getPlaceDetail(
       credit,
       sourceUrl,
     })),
+    priceSymbol: findPriceSymbol(row.countryCode),
     website: row.website,
     phone: row.phone,
     isSaved: row.isSaved,

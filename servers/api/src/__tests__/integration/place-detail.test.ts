@@ -55,6 +55,10 @@ test('missing values are null or empty', async () => {
   });
 });
 
+test("the price symbol is that of the city's country", async () => {
+  expect((await getDetail()).priceSymbol).toBe('€');
+});
+
 test('a point gives the distance', async () => {
   expect((await getDetail(getPointAtDistance(750))).distanceM).toBe(750);
 });

@@ -3,6 +3,7 @@ import type { Queryable } from '../database';
 import { PLACE_COLUMNS } from '../place-columns.sql';
 
 interface PlaceDetailRow extends PlaceRow {
+  countryCode: string;
   website: string | null;
   phone: string | null;
   photos: { id: string; credit: string | null; sourceUrl: string | null }[];
@@ -42,6 +43,7 @@ export async function findPlaceDetail(
     name: 'find-place-detail',
     text: `WITH request AS (SELECT $3::timestamptz AS reference_time, true AS includes_hours)
            SELECT ${PLACE_COLUMNS}, website, phone,
+             (SELECT country_code FROM cities WHERE key = places.city_key) AS "countryCode",
              ARRAY(SELECT json_build_object('id', photo_id, 'credit', credit, 'sourceUrl', source_url)
                    FROM place_photos WHERE place_id = $1 ORDER BY source_id, sort_index) AS photos,
              EXISTS (SELECT FROM saved_places WHERE user_id = $2 AND place_id = $1) AS "isSaved",
