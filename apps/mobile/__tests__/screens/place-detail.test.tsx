@@ -36,6 +36,21 @@ test('the price symbols have a spoken label', async () => {
   expect(screen.getByLabelText('Price range 2 of 4')).toBeVisible();
 });
 
+test.each([
+  ['¥', '¥¥¥¥'],
+  [null, 'Price ●●●●'],
+])('priceSymbol %s shows as "%s"', async (priceSymbol, expected) => {
+  await openPlace({ place: { price: 4, priceSymbol } });
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+test('an open place says until when', async () => {
+  await openPlace({ place: { closesAt: '2027-02-03T17:00:00.000Z' } });
+
+  expect(screen.getByText('Open until 18:00')).toBeVisible();
+});
+
 test("today's hours are labelled", async () => {
   await openPlace();
 

@@ -1,4 +1,7 @@
-import { getOpeningStatus } from '../../src/utils/opening-status.utils';
+import {
+  getDetailedOpeningStatus,
+  getOpeningStatus,
+} from '../../src/utils/opening-status.utils';
 import { buildPlace } from '../helpers/record-builders';
 
 const CURRENT_TIME = new Date('2027-02-03T23:35:00+01:00');
@@ -58,3 +61,27 @@ test.each([
 ])('a planned time gives "%s"', (expected, place) => {
   expect(getLabel(place, PLANNED_TIME)).toBe(expected);
 });
+
+test.each([
+  [{ closesAt: '2027-02-04T02:00:00+01:00' }, 'Open until 02:00'],
+  [{ closesAt: '2027-02-06T22:00:00+01:00' }, 'Open until Sat 22:00'],
+  [{ closesAt: '2027-02-04T00:00:00+01:00' }, 'Closes in 25 min'],
+  [{ closesAt: '2027-02-03T23:00:00+01:00' }, 'Closed'],
+  [{ closesAt: null }, 'Open'],
+  [
+    { openNow: false, opensAt: '2027-02-04T17:00:00+01:00' },
+    'Closed until 17:00',
+  ],
+  [
+    { openNow: false, opensAt: '2027-02-08T09:00:00+01:00' },
+    'Closed until Mon 09:00',
+  ],
+  [{ openNow: false, opensAt: '2027-02-10T09:00:00+01:00' }, 'Closed'],
+])(
+  'at 23:35 on a Wednesday, the detailed status of %j is "%s"',
+  (place, expected) => {
+    expect(
+      getDetailedOpeningStatus(buildPlace(place), CURRENT_TIME).label,
+    ).toBe(expected);
+  },
+);

@@ -1,9 +1,11 @@
-import { HOUR_MS, MINUTE_MS, type Place } from '@cityvane/shared';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Place } from '@cityvane/shared';
 import { t } from 'i18next';
 import { formatDate, toLocalTime } from './time.utils';
 
 const CLOSING_SOON_MS = HOUR_MS;
 const OPENING_SOON_MS = 12 * HOUR_MS;
+/** Beyond this, a weekday could be read as today's. */
+const MAX_WEEKDAY_RANGE_MS = 6 * DAY_MS;
 
 type OpeningFields = Pick<
   Place,
@@ -48,6 +50,32 @@ export function getOpeningStatus(
     : getClosedStatus(place, time, isPlanned);
 }
 
+/** Like `getOpeningStatus`, but says until when the status holds, if that is known. */
+export function getDetailedOpeningStatus(
+  place: OpeningFields,
+  currentTime: Date,
+  referenceTime?: string,
+): OpeningStatus {
+  const status = getOpeningStatus(place, currentTime, referenceTime);
+  const remainingMs = getRemainingMs(
+    place.closesAt ?? place.opensAt,
+    new Date(referenceTime ?? currentTime),
+  );
+  if (remainingMs <= CLOSING_SOON_MS || remainingMs >= MAX_WEEKDAY_RANGE_MS) {
+    return status;
+  }
+  const label = t(
+    place.openNow ? 'places.status.openUntil' : 'places.status.closedUntil',
+    {
+      time: formatChangeTime(
+        place,
+        remainingMs < DAY_MS ? 'time' : 'weekdayTime',
+      ),
+    },
+  );
+  return { ...status, label };
+}
+
 function getOpenStatus(
   place: OpeningFields,
   time: Date,
@@ -84,10 +112,12 @@ function getClosedStatus(
   return { label, color: 'textMuted' };
 }
 
-function formatChangeTime({
-  closesAt,
-  opensAt,
-  utcOffsetMinutes,
-}: OpeningFields): string {
-  return formatDate(toLocalTime(closesAt ?? opensAt, utcOffsetMinutes), 'time');
+function formatChangeTime(
+  { closesAt, opensAt, utcOffsetMinutes }: OpeningFields,
+  formatName: 'time' | 'weekdayTime' = 'time',
+): string {
+  return formatDate(
+    toLocalTime(closesAt ?? opensAt, utcOffsetMinutes),
+    formatName,
+  );
 }

@@ -13,7 +13,7 @@ import { useCurrentTime } from '../../contexts/CurrentTimeContext';
 import { useReferenceTime } from '../../hooks/useReferenceTime';
 import { useSearchPoint } from '../../hooks/useSearchPoint';
 import { useAppSelector } from '../../store/store.hooks';
-import { getOpeningStatus } from '../../utils/opening-status.utils';
+import { getDetailedOpeningStatus } from '../../utils/opening-status.utils';
 import { formatDistance } from '../../utils/unit.utils';
 
 const MAX_PRICE_LEVEL = 4;
@@ -30,7 +30,11 @@ export function PlaceHeader({
 }: PlaceHeaderProps): ReactElement {
   const units = useAppSelector(state => state.settings.units);
   const point = useSearchPoint();
-  const status = getOpeningStatus(place, useCurrentTime(), useReferenceTime());
+  const status = getDetailedOpeningStatus(
+    place,
+    useCurrentTime(),
+    useReferenceTime(),
+  );
   const distance = point && formatDistance(getDistanceM(point, place), units);
 
   return (
@@ -56,7 +60,7 @@ export function PlaceHeader({
         <AppText color="textMuted" aria-hidden>
           ·
         </AppText>
-        <PriceLevel level={place.price} />
+        <PriceLevel place={place} />
       </View>
       <PlaceBadges place={place} />
     </DetailHeaderCard>
@@ -83,14 +87,18 @@ function Rating({ rating }: { rating: number | null }): ReactElement {
   );
 }
 
-function PriceLevel({ level }: { level: number | null }): ReactElement {
+function PriceLevel({
+  place: { price: level, priceSymbol },
+}: {
+  place: PlaceDetail;
+}): ReactElement {
   const { t } = useTranslation();
   if (level === null) {
     return (
       <AppText color="textMuted">{t('placeDetail.priceNotListed')}</AppText>
     );
   }
-  const symbol = t('placeDetail.priceSymbol');
+  const symbol = priceSymbol ?? t('placeDetail.neutralPriceSymbol');
   return (
     <AppText
       variant="rowTitle"
@@ -99,6 +107,9 @@ function PriceLevel({ level }: { level: number | null }): ReactElement {
         maxLevel: MAX_PRICE_LEVEL,
       })}
     >
+      {priceSymbol === null && (
+        <AppText color="textMuted">{t('placeDetail.price')} </AppText>
+      )}
       {symbol.repeat(level)}
       <AppText variant="paragraph" color="controlBorder">
         {symbol.repeat(MAX_PRICE_LEVEL - level)}
