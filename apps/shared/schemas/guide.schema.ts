@@ -28,6 +28,13 @@ const GuideItemSchema = Type.Object({
   text: Type.String(),
   url: Nullable(Type.String()),
   eventId: Nullable(Type.String()),
+  /** Set for an event, so that a cached guide can omit it once it has ended. */
+  eventTimes: Type.Optional(
+    Type.Object({
+      startsAt: TimestampSchema,
+      endsAt: Nullable(TimestampSchema),
+    }),
+  ),
 });
 export type GuideItem = Static<typeof GuideItemSchema>;
 

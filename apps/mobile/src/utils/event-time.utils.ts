@@ -9,7 +9,10 @@ export function hasEventStarted(event: CityEvent, time: Date): boolean {
   return new Date(event.startsAt) <= time;
 }
 
-export function hasEventEnded(event: CityEvent, time: Date): boolean {
+export function hasEventEnded(
+  event: Pick<CityEvent, 'startsAt' | 'endsAt'>,
+  time: Date,
+): boolean {
   const endMs =
     event.endsAt === null
       ? Date.parse(event.startsAt) + OPEN_ENDED_LISTING_MS

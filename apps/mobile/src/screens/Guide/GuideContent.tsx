@@ -8,7 +8,9 @@ import { Banner } from '../../components/Banner';
 import { CacheBanner } from '../../components/CacheBanner';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useCurrentTime } from '../../contexts/CurrentTimeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { omitEndedEvents } from '../../utils/guide.utils';
 import { SearchPointGate } from '../shared/SearchPointGate';
 import { GuideSections } from './GuideSections';
 import { GuideSkeleton } from './GuideSkeleton';
@@ -21,6 +23,7 @@ interface GuideContentProps {
 export function GuideContent({ query }: GuideContentProps): ReactElement {
   const { t } = useTranslation();
   const { data: guide, error, dataUpdatedAt, refetch } = query;
+  const currentTime = useCurrentTime();
   const refreshProps = usePullToRefresh(refetch);
 
   function renderNotice(): ReactNode {
@@ -54,7 +57,8 @@ export function GuideContent({ query }: GuideContentProps): ReactElement {
       </SearchPointGate>
     );
   }
-  if (guide.sections.length === 0) {
+  const sections = omitEndedEvents(guide.sections, currentTime);
+  if (sections.length === 0) {
     return (
       <ScreenScrollView>
         <NoSectionsState
@@ -68,7 +72,7 @@ export function GuideContent({ query }: GuideContentProps): ReactElement {
   return (
     <GuideSections
       key={guide.cityKey}
-      sections={guide.sections}
+      sections={sections}
       notice={renderNotice()}
       refreshControl={<RefreshControl {...refreshProps} />}
     />

@@ -32,7 +32,9 @@ beforeEach(() => insertCity(database));
 
 describe('generateEventSection', () => {
   test("shows an event with its id, link and time in the city's timezone", async () => {
-    const event = await insertEventAt('2027-02-05T23:30:00Z');
+    const event = await insertEventAt('2027-02-05T23:30:00Z', {
+      ends_at: '2027-02-06T02:00:00Z',
+    });
 
     expect((await generateSection()).items).toEqual([
       {
@@ -40,6 +42,10 @@ describe('generateEventSection', () => {
         text: 'Sat 6 Feb, 00:30 · Quay Hall',
         url: event.source_url,
         eventId: event.id,
+        eventTimes: {
+          startsAt: '2027-02-05T23:30:00.000Z',
+          endsAt: '2027-02-06T02:00:00.000Z',
+        },
       },
     ]);
   });

@@ -126,6 +126,10 @@ function describeEvent(
     text: compact([time, event.venueName]).join(' · '),
     url: event.sourceUrl || null,
     eventId: event.id,
+    eventTimes: {
+      startsAt: event.startsAt.toISOString(),
+      endsAt: event.endsAt?.toISOString() ?? null,
+    },
   });
 }
 
