@@ -93,7 +93,7 @@ export function discardQueries(queryClient: QueryClient): void {
   queryClient.clear();
 }
 
-export type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
+type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
 
 export function createPersistOptions(storage: CacheStorage): PersistOptions {
   return {

@@ -2,9 +2,9 @@ import type { Coordinates } from '@cityvane/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** "failed" is a timeout, or location services that are switched off. */
-export type LocationStatus = 'locating' | 'located' | 'denied' | 'failed';
+type LocationStatus = 'locating' | 'located' | 'denied' | 'failed';
 
-export interface LocationState {
+interface LocationState {
   status: LocationStatus;
   /** The last known position. It outlives a failure, but not a denied permission. */
   devicePoint: Coordinates | null;
