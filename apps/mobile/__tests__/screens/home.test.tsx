@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { PLACE_CATEGORY_IDS } from '@cityvane/shared';
+import { screen, within } from '@testing-library/react-native';
+import { en } from '../../src/locales/en';
 import {
   createErrorResponse,
   createPageResponse,
@@ -219,4 +221,14 @@ test('a cold start shows the cached Home before any response or position', async
 
   expect(screen.getByText('8°C')).toBeVisible();
   expect(getRowNames()).toEqual(['Café Uno']);
+});
+
+test('the chips list every category in a fixed order, suggested or not', async () => {
+  await renderApp();
+
+  const chips = within(screen.getByTestId('categories')).getAllByRole('button');
+
+  expect(chips.map(chip => chip.props.accessibilityLabel)).toEqual(
+    ['all', ...PLACE_CATEGORY_IDS].map(id => en.places.categories[id]),
+  );
 });

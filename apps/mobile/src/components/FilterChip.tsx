@@ -11,12 +11,17 @@ import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
 import { Touchable } from './Touchable';
 
-interface FilterChipProps extends Pick<ViewProps, 'onLayout'> {
+interface FilterChipProps extends Pick<
+  ViewProps,
+  'onLayout' | 'aria-expanded'
+> {
   label: string;
   onPress(): void;
   /** "radio" is one of a group, "checkbox" toggles, and "button" has no state. */
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** Smaller text and padding. Compact chips share the free width of their row. */
+  isCompact?: boolean;
   icon?: IconDefinition;
   iconColor?: ColorName;
 }
@@ -24,11 +29,12 @@ interface FilterChipProps extends Pick<ViewProps, 'onLayout'> {
 export function FilterChip({
   label,
   onPress,
-  onLayout,
   role = 'button',
   isSelected = false,
+  isCompact = false,
   icon,
   iconColor = 'textMuted',
+  ...viewProps
 }: FilterChipProps): ReactElement {
   const styles = useStyles();
   return (
@@ -37,10 +43,16 @@ export function FilterChip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      onLayout={onLayout}
-      style={styles.target}
+      style={[styles.target, isCompact && styles.compactTarget]}
+      {...viewProps}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
         {icon && (
           <Icon
             icon={icon}
@@ -49,7 +61,7 @@ export function FilterChip({
           />
         )}
         <AppText
-          variant="label"
+          variant={isCompact ? 'compactLabel' : 'label'}
           color={isSelected ? 'onAccent' : 'text'}
           style={styles.label}
         >
@@ -74,6 +86,8 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  compactTarget: { flexGrow: 1 },
+  compactChip: { gap: 6, paddingHorizontal: SPACING.sm },
   selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },
   label: { flexShrink: 1 },
 }));

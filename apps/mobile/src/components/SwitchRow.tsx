@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: MIN_HEIGHTS.settingsRow,
+    paddingVertical: SPACING.sm,
   },
   texts: { flex: 1 },
   indicator: { pointerEvents: 'none' },

@@ -76,6 +76,7 @@ export const TYPOGRAPHY = {
   paragraph: { fontSize: 16, lineHeight: 24, fontFamily: FONTS.regular },
   label: { fontSize: 15, lineHeight: 20, fontFamily: FONTS.semiBold },
   body: { fontSize: 14, lineHeight: 20, fontFamily: FONTS.regular },
+  compactLabel: { fontSize: 13, lineHeight: 18, fontFamily: FONTS.semiBold },
   caption: { fontSize: 13, lineHeight: 18, fontFamily: FONTS.regular },
   badge: { fontSize: 12, lineHeight: 16, fontFamily: FONTS.semiBold },
 };

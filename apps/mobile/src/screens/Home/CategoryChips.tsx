@@ -1,50 +1,35 @@
 import type { PlaceCategoryId } from '@cityvane/shared';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
-import { SPACING } from '../../constants/theme.constants';
 import { listCategoryOptions } from '../../utils/place-category.utils';
 
 interface CategoryChipsProps {
-  excludedIds: PlaceCategoryId[];
   onPress(categoryId: PlaceCategoryId | null): void;
 }
 
-/** Two scrolling rows: wrapped, the chips take five and push the nearest places off the screen. */
-export function CategoryChips({
-  excludedIds,
-  onPress,
-}: CategoryChipsProps): ReactElement {
-  const chips = listCategoryOptions()
-    .filter(({ value }) => value === null || !excludedIds.includes(value))
-    .map(({ value, ...chipProps }) => (
-      <FilterChip
-        key={chipProps.label}
-        {...chipProps}
-        onPress={() => onPress(value)}
-      />
-    ));
-  const firstRowLength = Math.ceil(chips.length / 2);
+/** The chips have no icons, which would add a row above the nearest places. */
+export function CategoryChips({ onPress }: CategoryChipsProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-    >
-      <View style={styles.rows}>
-        <View style={styles.row}>{chips.slice(0, firstRowLength)}</View>
-        <View style={styles.row}>{chips.slice(firstRowLength)}</View>
-      </View>
-    </ScrollView>
+    <View testID="categories" style={styles.chips}>
+      {listCategoryOptions().map(({ value, label }) => (
+        <FilterChip
+          key={label}
+          isCompact
+          label={label}
+          onPress={() => onPress(value)}
+        />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: {
-    flexGrow: 0,
-    marginHorizontal: -SPACING.gutter,
-    marginVertical: -SPACING.xs,
+  // The negative margin offsets the part of a touch target that lies outside its chip.
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginVertical: -6,
   },
-  rows: { paddingHorizontal: SPACING.gutter },
-  row: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -87,7 +87,7 @@ export function HomeContent({
         <SuggestionChips categoryIds={categoryIds} onPress={openList} />
       </View>
       <OpenNowSwitch />
-      <CategoryChips excludedIds={categoryIds} onPress={openList} />
+      <CategoryChips onPress={openList} />
       <NearestPlacesCard
         query={query}
         placesResult={placesResult}
@@ -99,5 +99,5 @@ export function HomeContent({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  suggestions: { marginTop: -SPACING.xs, marginBottom: SPACING.xs },
+  suggestions: { marginTop: -SPACING.sm },
 });

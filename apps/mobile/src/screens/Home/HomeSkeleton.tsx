@@ -6,14 +6,14 @@ import { MIN_HEIGHTS, RADII, SPACING } from '../../constants/theme.constants';
 export function HomeSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.column}>
-      <SkeletonBlock height={110} borderRadius={RADII.card} />
+      <SkeletonBlock height={96} borderRadius={RADII.card} />
       <SkeletonBlock width="40%" height={20} />
       <View style={styles.row}>
         {Array.from({ length: 4 }, (_, index) => (
           <SkeletonBlock
             key={index}
             width="23%"
-            height={64}
+            height={56}
             borderRadius={RADII.chip}
           />
         ))}
@@ -23,10 +23,10 @@ export function HomeSkeleton(): ReactElement {
         borderRadius={RADII.chip}
       />
       <View style={styles.row}>
-        {Array.from({ length: 6 }, (_, index) => (
+        {Array.from({ length: 16 }, (_, index) => (
           <SkeletonBlock
             key={index}
-            width="31%"
+            width="23%"
             height={MIN_HEIGHTS.chip}
             borderRadius={RADII.chip}
           />

@@ -29,7 +29,6 @@ export function OpenNowSwitch(): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   panel: {
     paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.xs,
     borderRadius: RADII.chip,
     backgroundColor: colors.surface,
   },

@@ -92,13 +92,13 @@ export function SuggestionChips({
 const styles = StyleSheet.create({
   chips: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  column: { flex: 1, gap: SPACING.sm },
+  column: { flex: 1, gap: SPACING.xs },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    minHeight: 64,
+    minHeight: 56,
     paddingHorizontal: SPACING.gutter,
     borderRadius: RADII.chip,
   },

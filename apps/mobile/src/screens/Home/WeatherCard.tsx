@@ -127,7 +127,12 @@ export function WeatherCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.gutter, borderRadius: RADII.card },
+  card: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+  },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
   change: {
