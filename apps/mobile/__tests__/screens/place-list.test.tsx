@@ -101,6 +101,7 @@ describe('the filters', () => {
     ['Vegan', 'checkbox', { diet: 'vegan' }],
   ])('send "%s" to the server', async (name, role, expected) => {
     const { api } = await renderPlaceList();
+    await pressControl('Filters');
 
     await pressControl(name, role);
 
@@ -108,6 +109,20 @@ describe('the filters', () => {
       category: undefined,
       ...expected,
     });
+  });
+
+  test('show an active diet without a tap on "Filters"', async () => {
+    await renderPlaceList({ search: { diet: 'vegan' } });
+
+    expect(screen.getByRole('checkbox', { name: 'Vegan' })).toBeChecked();
+  });
+
+  test('count only those that apply to the category', async () => {
+    await renderPlaceList({ search: { wheelchair: true, diet: 'vegan' } });
+
+    await pressControl('Parks', 'radio');
+
+    expect(screen.getByRole('button', { name: 'Filters (1)' })).toBeVisible();
   });
 
   test('do not apply a diet to parks', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { MIN_HEIGHTS, RADII, SPACING } from '../constants/theme.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
@@ -13,9 +13,8 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   selectedValue: Value;
   onSelect(value: Value): void;
-  /** Draws the control as high as a chip, inside touch targets of the full height. */
+  /** Draws the control like two compact chips, inside touch targets of the full height. */
   isCompact?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -24,14 +23,13 @@ export function SegmentedControl<Value extends string | number>({
   selectedValue,
   onSelect,
   isCompact = false,
-  style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[isCompact ? styles.compactRow : styles.track, style]}
+      style={isCompact ? styles.compactRow : styles.track}
     >
       {isCompact && <View style={[styles.track, styles.compactTrack]} />}
       {options.map(option => {
@@ -53,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
               ]}
             >
               <AppText
-                variant="label"
+                variant={isCompact ? 'compactLabel' : 'label'}
                 color={isSelected ? 'text' : 'textMuted'}
               >
                 {option.label}
@@ -85,7 +83,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.surface,
   },
-  compactRow: { flexDirection: 'row' },
+  compactRow: { flexDirection: 'row', flexGrow: 2 },
   compactTrack: {
     position: 'absolute',
     top: COMPACT_INSET,
@@ -95,7 +93,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   compactTarget: { paddingHorizontal: 0, paddingVertical: COMPACT_INSET },
   compactSegment: {
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.chip,
     borderColor: 'transparent',
   },

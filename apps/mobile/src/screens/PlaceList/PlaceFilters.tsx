@@ -1,8 +1,9 @@
 import type { Diet, PlaceSort } from '@cityvane/shared';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { faWheelchair } from '@fortawesome/free-solid-svg-icons/faWheelchair';
-import type { ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChipSelector } from '../../components/ChipSelector';
@@ -36,6 +37,7 @@ function ToggleChip({
 }: ToggleChipProps): ReactElement {
   return (
     <FilterChip
+      isCompact
       role="checkbox"
       label={label}
       icon={isOn ? faCheck : icon}
@@ -45,11 +47,28 @@ function ToggleChip({
   );
 }
 
+function FilterRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function PlaceFilters(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const search = useAppSelector(state => state.search);
   const openFilterLabel = useOpenFilterLabel();
+  const diets = hasDietFilter(search.category) ? DIETS : [];
+  const activeCount =
+    Number(search.wheelchair) +
+    Number(diets.some(diet => diet === search.diet));
+  const [isExpanded, setExpanded] = useState(activeCount > 0);
   return (
     <View>
       <ChipSelector
@@ -57,11 +76,7 @@ export function PlaceFilters(): ReactElement {
         selectedValue={search.category}
         onSelect={category => dispatch(updateSearch({ category }))}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.filters}
-      >
+      <FilterRow>
         <SegmentedControl
           isCompact
           label={t('places.filters.sort')}
@@ -78,14 +93,28 @@ export function PlaceFilters(): ReactElement {
           isOn={search.openNow}
           onChange={openNow => dispatch(updateSearch({ openNow }))}
         />
-        <ToggleChip
-          label={t('places.filters.wheelchair')}
-          icon={faWheelchair}
-          isOn={search.wheelchair}
-          onChange={wheelchair => dispatch(updateSearch({ wheelchair }))}
+        <FilterChip
+          isCompact
+          label={
+            activeCount > 0
+              ? t('places.filters.moreWithCount', { activeCount })
+              : t('places.filters.more')
+          }
+          icon={faSliders}
+          isSelected={activeCount > 0}
+          aria-expanded={isExpanded}
+          onPress={() => setExpanded(!isExpanded)}
         />
-        {hasDietFilter(search.category) &&
-          DIETS.map(diet => (
+      </FilterRow>
+      {isExpanded && (
+        <FilterRow>
+          <ToggleChip
+            label={t('places.filters.wheelchair')}
+            icon={faWheelchair}
+            isOn={search.wheelchair}
+            onChange={wheelchair => dispatch(updateSearch({ wheelchair }))}
+          />
+          {diets.map(diet => (
             <ToggleChip
               key={diet}
               label={t(`places.diets.${diet}`)}
@@ -96,17 +125,21 @@ export function PlaceFilters(): ReactElement {
               }
             />
           ))}
-      </ScrollView>
-      <Divider />
+        </FilterRow>
+      )}
+      <View style={styles.divider}>
+        <Divider />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: {
+  row: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.xs,
   },
+  divider: { marginTop: SPACING.xs },
 });
