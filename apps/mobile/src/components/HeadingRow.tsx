@@ -11,7 +11,7 @@ interface HeadingRowProps extends PropsWithChildren {
 export function HeadingRow({ title, children }: HeadingRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant="heading" role="heading">
+      <AppText variant="heading" role="heading" style={styles.title}>
         {title}
       </AppText>
       {children}
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     minHeight: MIN_HEIGHTS.touchTarget,
   },
+  title: { paddingVertical: SPACING.sm },
 });

@@ -62,6 +62,8 @@ export const PlaceRow = memo(function PlaceRow({
     place.address,
     ...listPlaceBadges(place).map(badge => badge.accessibilityLabel),
   ];
+  // Large text takes the width it needs, and moves the rating or distance to the next line.
+  const textStyle = isLargeText ? styles.largeText : styles.text;
 
   return (
     <View style={styles.row}>
@@ -73,39 +75,33 @@ export const PlaceRow = memo(function PlaceRow({
       >
         <IconTile {...getPlaceStyle(place)} size={tileSize} />
         <View style={styles.content}>
-          <View style={!isLargeText && styles.columns}>
-            <View style={styles.texts}>
-              <AppText variant="rowTitle">{place.name}</AppText>
-              {place.englishName !== null && (
-                <AppText>{place.englishName}</AppText>
-              )}
-              <View style={styles.statusLine}>
-                <AppText color="textMuted">
-                  {place.categoryLabel}
-                  {status && ' · '}
-                </AppText>
-                {status && (
-                  <AppText color={status.color}>{status.label}</AppText>
-                )}
-              </View>
-              <AppText variant="caption" color="textMuted">
-                {place.address}
+          <View>
+            <View style={styles.line}>
+              <AppText variant="rowTitle" style={textStyle}>
+                {place.name}
               </AppText>
-            </View>
-            <View
-              style={isLargeText ? styles.metricsLine : styles.metricsColumn}
-            >
               {rating ? (
                 <AppText variant="rating">{rating}</AppText>
               ) : (
-                <AppText
-                  variant="caption"
-                  color="textMuted"
-                  style={styles.notRated}
-                >
+                <AppText variant="caption" color="textMuted">
                   {t('places.notRated')}
                 </AppText>
               )}
+            </View>
+            {place.englishName !== null && (
+              <AppText>{place.englishName}</AppText>
+            )}
+            <View style={styles.statusLine}>
+              <AppText color="textMuted">
+                {place.categoryLabel}
+                {status && ' · '}
+              </AppText>
+              {status && <AppText color={status.color}>{status.label}</AppText>}
+            </View>
+            <View style={styles.line}>
+              <AppText variant="caption" color="textMuted" style={textStyle}>
+                {place.address}
+              </AppText>
               {distance !== null && (
                 <AppText color="textMuted">{distance}</AppText>
               )}
@@ -130,15 +126,14 @@ const styles = StyleSheet.create({
   },
   // The negative margin aligns the name's capitals with the top of the tile.
   content: { flex: 1, gap: SPACING.xs, marginVertical: -2 },
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexShrink: 1 },
-  statusLine: { flexDirection: 'row', flexWrap: 'wrap' },
-  metricsColumn: { alignItems: 'flex-end', marginTop: -2 },
-  metricsLine: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACING.md,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
   },
-  notRated: { paddingTop: SPACING.xs, paddingBottom: 2 },
+  text: { flex: 1 },
+  largeText: { flexShrink: 1 },
+  statusLine: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -63,7 +63,19 @@ export function TierComparison(): ReactElement {
     return (
       <>
         {rows.map(row => (
-          <AppText key={row.feature}>{describeRow(row)}</AppText>
+          <View key={row.feature} accessible aria-label={describeRow(row)}>
+            <AppText variant="label">{row.feature}</AppText>
+            <AppText color="textMuted">
+              {t('paywall.comparison.freeValue', {
+                value: describeValue(row.free),
+              })}
+            </AppText>
+            <AppText color="premium">
+              {t('paywall.comparison.premiumValue', {
+                value: describeValue(row.premium),
+              })}
+            </AppText>
+          </View>
         ))}
       </>
     );
