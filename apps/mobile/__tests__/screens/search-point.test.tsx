@@ -119,7 +119,7 @@ test('an uncovered point lists the covered cities', async () => {
 test('a covered city opens the Paywall for a free user', async () => {
   await renderUncoveredPoint();
 
-  await pressControl('Explore Vienna');
+  await pressControl(/^Vienna/);
 
   expect(screen.getByText('Cityvane Premium')).toBeOnTheScreen();
 });
@@ -127,7 +127,7 @@ test('a covered city opens the Paywall for a free user', async () => {
 test('a covered city becomes the search point of a Premium user', async () => {
   const { api } = await renderUncoveredPoint({ account: PREMIUM_ACCOUNT });
 
-  await pressControl('Explore Vienna');
+  await pressControl(/^Vienna/);
 
   expect(api.getLastRequest('GET /places').params).toMatchObject({
     ...VIENNA_CENTER,

@@ -2,16 +2,22 @@ import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faAr
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_HEIGHTS, SPACING, type Tone } from '../constants/theme.constants';
+import {
+  MIN_HEIGHTS,
+  SPACING,
+  type ColorName,
+  type Tone,
+} from '../constants/theme.constants';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
 interface InfoRowProps {
-  icon: IconDefinition;
+  icon?: IconDefinition;
   tone?: Tone;
   text: string;
+  textColor?: ColorName;
   caption?: string;
   onPress?(): void;
   /** "link" if `onPress` leaves the app. */
@@ -22,15 +28,18 @@ export function InfoRow({
   icon,
   tone = 'accent',
   text,
+  textColor,
   caption,
   onPress,
   role = 'button',
 }: InfoRowProps): ReactElement {
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} size={36} />
+      {icon && <IconTile icon={icon} tone={tone} size={36} />}
       <View style={styles.texts}>
-        <AppText variant="label">{text}</AppText>
+        <AppText variant="label" color={textColor}>
+          {text}
+        </AppText>
         {caption !== undefined && (
           <AppText variant="caption" color="textMuted">
             {caption}

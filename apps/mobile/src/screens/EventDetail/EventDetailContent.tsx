@@ -7,15 +7,18 @@ import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { DetailBanner } from '../../components/DetailBanner';
+import {
+  DETAIL_BANNER_HEIGHT,
+  DetailBanner,
+} from '../../components/DetailBanner';
 import { DetailHeaderCard } from '../../components/DetailHeaderCard';
 import { PinnedFooter } from '../../components/PinnedFooter';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EVENT_CATEGORY_STYLES } from '../../constants/event-category.constants';
 import { SPACING } from '../../constants/theme.constants';
 import { useCurrentTime } from '../../contexts/CurrentTimeContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { hasEventEnded } from '../../utils/event-time.utils';
+import { DetailScrollView } from '../shared/DetailScrollView';
 import { EventActions } from './EventActions';
 import { EventFacts } from './EventFacts';
 import { OpenAfterSection } from './OpenAfterSection';
@@ -38,7 +41,11 @@ export function EventDetailContent({
 
   return (
     <>
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <DetailScrollView
+        title={event.title}
+        titleOffset={DETAIL_BANNER_HEIGHT}
+        contentContainerStyle={styles.content}
+      >
         <DetailBanner icon={icon} tone={tone} />
         <DetailHeaderCard title={event.title}>
           <View style={styles.badges}>
@@ -64,7 +71,7 @@ export function EventDetailContent({
         {event.isLocationExact && hasEndTime && (
           <OpenAfterSection event={event} />
         )}
-      </ScreenScrollView>
+      </DetailScrollView>
       <PinnedFooter>
         {event.sourceUrl !== '' && (
           <AppButton

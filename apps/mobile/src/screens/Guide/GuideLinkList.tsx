@@ -2,10 +2,10 @@ import type { GuideItem } from '@cityvane/shared';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Divider';
+import { InfoRow } from '../../components/InfoRow';
 import { SPACING } from '../../constants/theme.constants';
 import { useOpenEvent } from '../../hooks/useOpenEvent';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { GuideLinkRow } from './GuideLinkRow';
 import { GuideParagraph } from './GuideParagraph';
 
 interface GuideLinkListProps {
@@ -21,8 +21,8 @@ export function GuideLinkList({ items }: GuideLinkListProps): ReactElement {
     const { title, text, eventId, url } = item;
     if (title !== null && eventId !== null) {
       return (
-        <GuideLinkRow
-          title={title}
+        <InfoRow
+          text={title}
           caption={text}
           role="button"
           onPress={() => openEvent(eventId)}
@@ -31,8 +31,8 @@ export function GuideLinkList({ items }: GuideLinkListProps): ReactElement {
     }
     if (title !== null && url !== null) {
       return (
-        <GuideLinkRow
-          title={title}
+        <InfoRow
+          text={title}
           caption={text}
           role="link"
           onPress={() => openWebUrl(url)}
@@ -55,5 +55,5 @@ export function GuideLinkList({ items }: GuideLinkListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm, marginBottom: -SPACING.sm },
+  list: { gap: SPACING.xs, marginBottom: -SPACING.sm },
 });

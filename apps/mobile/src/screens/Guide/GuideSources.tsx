@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
+import { InfoRow } from '../../components/InfoRow';
 import { SPACING } from '../../constants/theme.constants';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { getWebsiteLabel } from '../../utils/link.utils';
-import { GuideLinkRow } from './GuideLinkRow';
 
 interface GuideSourcesProps {
   sources: GuideSource[];
@@ -23,10 +23,10 @@ export function GuideSources({ sources }: GuideSourcesProps): ReactElement {
         {t('guide.sources')}
       </AppText>
       {sources.map(({ title, url, license }, index) => (
-        <GuideLinkRow
+        <InfoRow
           key={index}
-          title={title}
-          titleColor="accent"
+          text={title}
+          textColor="accent"
           caption={[getWebsiteLabel(url), license].filter(Boolean).join(' · ')}
           role="link"
           onPress={() => openWebUrl(url)}

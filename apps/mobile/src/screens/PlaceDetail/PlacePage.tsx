@@ -1,13 +1,12 @@
 import type { PlaceDetail } from '@cityvane/shared';
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { CacheBanner } from '../../components/CacheBanner';
 import {
   DETAIL_BANNER_HEIGHT,
   DetailBanner,
 } from '../../components/DetailBanner';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getPlaceStyle } from '../../utils/place-category.utils';
+import { DetailScrollView } from '../shared/DetailScrollView';
 import { ContactCard } from './ContactCard';
 import { HoursCard } from './HoursCard';
 import { CAROUSEL_HEIGHT, PhotoCarousel } from './PhotoCarousel';
@@ -27,21 +26,11 @@ export function PlacePage({
   refetchError,
   updatedAt,
 }: PlacePageProps): ReactElement {
-  const navigation = useNavigation();
-  const [isNameHidden, setNameHidden] = useState(false);
   const hasPhotos = place.photos.length > 0;
-  const nameOffset = hasPhotos ? CAROUSEL_HEIGHT : DETAIL_BANNER_HEIGHT;
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: isNameHidden ? place.name : '' });
-  }, [isNameHidden, navigation, place.name]);
-
   return (
-    <ScreenScrollView
-      scrollEventThrottle={16}
-      onScroll={event =>
-        setNameHidden(event.nativeEvent.contentOffset.y > nameOffset)
-      }
+    <DetailScrollView
+      title={place.name}
+      titleOffset={hasPhotos ? CAROUSEL_HEIGHT : DETAIL_BANNER_HEIGHT}
     >
       {hasPhotos ? (
         <PhotoCarousel photos={place.photos} placeName={place.name} />
@@ -56,6 +45,6 @@ export function PlacePage({
       <HoursCard place={place} />
       <ContactCard place={place} />
       <RatingCard place={place} />
-    </ScreenScrollView>
+    </DetailScrollView>
   );
 }

@@ -3,19 +3,15 @@ import {
   type Coordinates,
   type CoveredCity,
 } from '@cityvane/shared';
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faCity } from '@fortawesome/free-solid-svg-icons/faCity';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { HeadingRow } from '../../../components/HeadingRow';
-import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
+import { InfoRow } from '../../../components/InfoRow';
 import { PremiumBadge } from '../../../components/PremiumBadge';
-import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../constants/theme.constants';
 import { useIsPremium } from '../../../hooks/useAccount';
 import { useRequirePremium } from '../../../hooks/useRequirePremium';
@@ -55,20 +51,14 @@ export function CoveredCitiesCard({
       {nearestFirst.map((city, index) => (
         <Fragment key={city.key}>
           {index > 0 && <Divider />}
-          <Touchable
-            label={t('home.notCovered.explore', { city: city.name })}
+          <InfoRow
+            icon={faCity}
+            text={city.name}
+            caption={t('home.notCovered.distance', {
+              distance: formatDistance(city.distanceM, units),
+            })}
             onPress={() => exploreCity(city)}
-            style={styles.row}
-          >
-            <IconTile icon={faCity} tone="accent" size={36} />
-            <View style={styles.texts}>
-              <AppText variant="rowTitle">{city.name}</AppText>
-              <AppText color="textMuted">
-                {formatDistance(city.distanceM, units)}
-              </AppText>
-            </View>
-            <Icon icon={faChevronRight} size={12} color="textMuted" />
-          </Touchable>
+          />
         </Fragment>
       ))}
     </Card>
@@ -77,18 +67,4 @@ export function CoveredCitiesCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
 });
