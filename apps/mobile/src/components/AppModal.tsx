@@ -1,5 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import {
   useSafeAreaFrame,
@@ -7,6 +12,9 @@ import {
 } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
+
+/** `onModalHide` precedes the native dismissal, during which iOS drops a newly presented modal. */
+const DISMISSAL_DELAY_MS = 100;
 
 export interface AppModalProps extends PropsWithChildren {
   variant: 'sheet' | 'dialog';
@@ -29,15 +37,36 @@ export function AppModal({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isSheet = variant === 'sheet';
+  const dismissalTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => () => clearTimeout(dismissalTimerRef.current), []);
+
+  function scheduleOnHidden(): void {
+    dismissalTimerRef.current = setTimeout(
+      () => onHidden?.(),
+      DISMISSAL_DELAY_MS,
+    );
+  }
+
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalHide={scheduleOnHidden}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
-      backdropOpacity={0.5}
+      // A screen reader would stop at the default backdrop, which has no label.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
+      backdropOpacity={0.8}
+      // A longer transition makes the backdrop flash at its end.
+      backdropTransitionOutTiming={1}
       deviceHeight={frame.height}
       statusBarTranslucent
       style={styles.modal}
@@ -70,6 +99,7 @@ export function AppModal({
 
 const useStyles = createThemedStyles(colors => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   frame: { flex: 1, pointerEvents: 'box-none' },
   panel: { flexShrink: 1, backgroundColor: colors.card },
   sheet: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },

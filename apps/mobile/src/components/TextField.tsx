@@ -32,7 +32,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, colorScheme } = useAppTheme();
+  const { colors } = useAppTheme();
   const [isFocused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -41,7 +41,6 @@ export function TextField({
       </AppText>
       <TextInput
         aria-label={label}
-        keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textMuted}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -44,7 +44,12 @@ export function RootNavigator(): ReactElement {
       >
         <RootStack.Group screenOptions={{ headerShown: false }}>
           <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
-          <RootStack.Screen name="Main" component={MainTabNavigator} />
+          <RootStack.Screen
+            name="Main"
+            component={MainTabNavigator}
+            // A back button's spoken label is the title of the screen it returns to.
+            options={{ title: t('onboarding.appName') }}
+          />
           <RootStack.Screen name="MapPicker" component={MapPickerScreen} />
         </RootStack.Group>
         <RootStack.Group screenOptions={{ title: '' }}>

@@ -28,7 +28,7 @@ export function SearchBar({
 }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, colorScheme } = useAppTheme();
+  const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.bar}>
@@ -53,7 +53,6 @@ export function SearchBar({
         maxLength={MAX_SEARCH_QUERY_LENGTH}
         enterKeyHint="search"
         autoCorrect={false}
-        keyboardAppearance={colorScheme}
         style={styles.input}
       />
       {query === '' ? (

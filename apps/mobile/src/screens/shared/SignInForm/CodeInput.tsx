@@ -9,10 +9,7 @@ import {
   RADII,
   SPACING,
 } from '../../../constants/theme.constants';
-import {
-  createThemedStyles,
-  useAppTheme,
-} from '../../../contexts/ThemeContext';
+import { createThemedStyles } from '../../../contexts/ThemeContext';
 
 interface CodeInputProps {
   code: string;
@@ -28,7 +25,6 @@ export function CodeInput({
 }: CodeInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colorScheme } = useAppTheme();
   return (
     <View style={styles.field}>
       <View>
@@ -53,7 +49,6 @@ export function CodeInput({
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          keyboardAppearance={colorScheme}
           // `caretHidden` would also disable Android's paste menu.
           selectionColor="transparent"
           style={[StyleSheet.absoluteFill, styles.input]}
