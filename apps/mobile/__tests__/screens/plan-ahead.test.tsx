@@ -142,5 +142,5 @@ test('a move to a timezone where the planned time has passed says so', async () 
 
   await moveToTimezone(app, 540);
 
-  expect(screen.getByText(/isn't available in this timezone/)).toBeVisible();
+  expect(screen.getByText(/isn't available in this time zone/)).toBeVisible();
 });
