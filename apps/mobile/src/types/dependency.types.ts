@@ -98,6 +98,6 @@ export interface AppDependencies {
   cacheStorage: CacheStorage;
   system: SystemActions;
   MapView: ComponentType<MapProps>;
-  /** Fills its parent with the tab bar's translucent background. */
+  /** Fills its parent with the tab bar's background. */
   BlurBackground: ComponentType;
 }
