@@ -19,7 +19,7 @@ describe('a row', () => {
     await renderPlaceList({ places: [buildPlace({ rating: 9 })] });
 
     expect(screen.getByTestId('place-row')).toHaveTextContent(
-      /Café Uno.*Café · Open.*Graben 1.*9\.0.*320 m/,
+      /Café Uno.*9\.0.*Café · Open.*Graben 1.*320 m/,
     );
   });
 
