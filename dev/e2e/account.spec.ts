@@ -2,23 +2,16 @@ import type { Page } from '@playwright/test';
 import type { ControlClient } from '../controls/control-client';
 import { getTestLoginEmail } from '../fixtures/test-logins';
 import { expect, getSignInCode, test } from './support/fixtures';
+import { openCategory, openTab, pressButton } from './support/page-actions';
 
 const COMPLETE_PLACE = /^Café Morgenstern/;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 function getPaywall(page: Page) {
   return page.getByRole('heading', { name: 'Cityvane Premium' });
 }
 
 async function openCompletePlace(page: Page) {
-  await pressButton(page, 'Cafés');
+  await openCategory(page, 'Cafés');
   await pressButton(page, COMPLETE_PLACE);
 }
 
@@ -74,7 +67,7 @@ test('acceptance 7: "Explore here" lists the picked city for a Premium user', as
   await app.launch({ login: 'premium' });
 
   await exploreLisbon(page);
-  await pressButton(page, 'Cafés');
+  await openCategory(page, 'Cafés');
 
   await expect(
     page.getByRole('button', { name: /^Café Andorinha Azul/ }),
@@ -130,6 +123,16 @@ test('acceptance 12: a sign-in after deletion starts with an empty profile', asy
   await expect(page.getByText('Free plan')).toBeVisible();
   await openTab(page, 'Saved');
   await expect(page.getByText('No saved places yet')).toBeVisible();
+});
+
+test('a tap on the backdrop closes the Paywall', async ({ app, page }) => {
+  await app.launch();
+  await openTab(page, 'Events');
+  await expect(getPaywall(page)).toBeInViewport();
+
+  await page.mouse.click(100, 5);
+
+  await expect(getPaywall(page)).toBeHidden();
 });
 
 test('the carousel can be paged without dragging', async ({ app, page }) => {

@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-
-function getListRows(page: Page) {
-  return page.getByTestId('place-list').getByTestId('place-row');
-}
-
-async function openCategory(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-  await expect(getListRows(page).first()).toBeVisible();
-}
+import { getListRows, openCategory } from './support/page-actions';
 
 /** Null is an unrated place. The list recycles its rows, so the DOM's order is not the visible one. */
 async function getRatings(page: Page) {
@@ -39,7 +31,7 @@ test('acceptance 1: a fresh install leads to suggestions and a list of places', 
 
   await expect(
     getListRows(page).filter({ hasText: 'Café Morgenstern' }),
-  ).toHaveText(/Café Morgenstern.*Café · Open.*Domgasse 6.*9\.2.*90 m/);
+  ).toHaveText(/Café Morgenstern.*9\.2.*Café · Open.*Domgasse 6.*90 m/);
 });
 
 test.describe('with every row of the list on screen', () => {
@@ -129,6 +121,29 @@ test('the weather card keeps its height when the weather becomes unavailable', a
 
   await expect(card).toContainText('Weather unavailable');
   expect(await card.boundingBox()).toMatchObject({ height });
+});
+
+test("Home's category chips take four rows", async ({ app, page }) => {
+  await app.launch();
+
+  await expect(page.getByTestId('categories')).toHaveCSS(
+    'height',
+    `${4 * 48}px`,
+  );
+});
+
+test('the Filters chip is in view on a 320-point screen', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch();
+
+  await openCategory(page, 'Cafés');
+
+  await expect(page.getByRole('button', { name: 'Filters' })).toBeInViewport({
+    ratio: 0.5,
+  });
 });
 
 test('scrolling loads every page of the list', async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { getListRows, openCategory } from './support/page-actions';
 
 // The phone is in Vienna, one hour ahead of Lisbon.
 test.use({ timezoneId: 'Europe/Vienna' });
@@ -45,10 +46,11 @@ test('a traveller in Vienna plans Saturday evening in Lisbon', async ({
 
   await test.step('Open then keeps the bars that open at 17:00 and 18:00, but not at 19:00', async () => {
     await page.getByRole('switch', { name: 'Open then' }).click();
-    await page.getByRole('button', { name: 'Bars', exact: true }).click();
-    await expect(
-      page.getByTestId('place-list').getByTestId('place-row'),
-    ).toHaveText([/Bar Lua de Papel/, /Terraço do Farol/]);
+    await openCategory(page, 'Bars');
+    await expect(getListRows(page)).toHaveText([
+      /Bar Lua de Papel/,
+      /Terraço do Farol/,
+    ]);
   });
 
   await test.step("Events shows that evening's concert", async () => {
@@ -69,7 +71,7 @@ test('a time that was planned in Vienna becomes the same local time in Lisbon', 
   await planSaturdayEvening(page);
   await exploreLisbon(page);
 
-  await page.getByRole('button', { name: 'Bars', exact: true }).click();
+  await openCategory(page, 'Bars');
 
   await expect(
     page.getByRole('button', { name: 'Bar Lua de Papel' }),

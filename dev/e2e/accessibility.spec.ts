@@ -1,0 +1,96 @@
+import { expectAccessibleControls } from './support/control-audit';
+import { test } from './support/fixtures';
+import { openCategory, openTab, pressButton } from './support/page-actions';
+
+// The narrowest supported screen has the smallest targets.
+test.use({ viewport: { width: 320, height: 568 } });
+
+test.describe('every control has a role, a name and a 48-point target', () => {
+  test('in Onboarding and after a denied permission', async ({ app, page }) => {
+    await app.launch({
+      isFreshInstall: true,
+      controls: { permissionAnswer: 'denied' },
+    });
+    await expectAccessibleControls(page, 'No paid ranking');
+
+    await pressButton(page, 'Continue');
+    await expectAccessibleControls(page, 'You need location or Premium');
+  });
+
+  test('on Home and in Plan ahead', async ({ app, page }) => {
+    await app.launch({ login: 'premium' });
+    await expectAccessibleControls(page, 'Beisl Anna & Ferdinand');
+
+    await pressButton(page, 'Plan ahead');
+    await expectAccessibleControls(page, 'Time in Vienna');
+  });
+
+  test('in the map picker', async ({ app, page }) => {
+    await app.launch();
+    await pressButton(page, /Change location/);
+    await expectAccessibleControls(page, 'Explore here');
+
+    await page.getByRole('searchbox').fill('lisb');
+    await expectAccessibleControls(page, 'Portugal');
+  });
+
+  test('on the place list, a place page and Saved', async ({ app, page }) => {
+    await app.launch({ login: 'premium' });
+    await openCategory(page, 'Cafés');
+    await pressButton(page, 'Filters');
+    await expectAccessibleControls(page, 'Wheelchair');
+
+    await pressButton(page, /^Café Morgenstern/);
+    await pressButton(page, 'Save place');
+    await expectAccessibleControls(page, 'Opening hours');
+
+    await page.getByLabel(/back/i).last().click();
+    await openTab(page, 'Saved');
+    await page.getByRole('button', { name: /^Remove Café/ }).waitFor();
+    await expectAccessibleControls(page, 'Café Morgenstern');
+  });
+
+  test("on Events and an event's page", async ({ app, page }) => {
+    await app.launch({ login: 'premium' });
+    await openTab(page, 'Events');
+    await expectAccessibleControls(page, 'Design and Print Fair');
+
+    await pressButton(page, /^Design and Print Fair/);
+    await expectAccessibleControls(page, 'Add to calendar');
+  });
+
+  test('in Topics', async ({ app, page }) => {
+    await app.launch({ login: 'premium' });
+    await openTab(page, 'Events');
+    await pressButton(page, 'Topics and weekly notification');
+    await expectAccessibleControls(page, 'Weekly email');
+  });
+
+  test('in the guide', async ({ app, page }) => {
+    await app.launch({ login: 'premium' });
+    await openTab(page, 'Guide');
+    await expectAccessibleControls(page, 'Viennese cooking');
+  });
+
+  test('in Settings and its deletion dialog', async ({ app, page }) => {
+    await app.launch({ login: 'premium' });
+    await openTab(page, 'Settings');
+    await expectAccessibleControls(page, 'Cancel subscription');
+
+    await pressButton(page, 'Delete my data');
+    await expectAccessibleControls(page, 'Delete everything');
+  });
+
+  test('in the Paywall and sign-in', async ({ app, page }) => {
+    await app.launch();
+    await openTab(page, 'Guide');
+    await expectAccessibleControls(page, 'Subscribe for');
+
+    await pressButton(page, 'Restore purchases');
+    await expectAccessibleControls(page, 'Send code');
+
+    await page.getByRole('textbox', { name: 'Email' }).fill('ada@example.org');
+    await pressButton(page, 'Send code');
+    await expectAccessibleControls(page, 'Confirm code');
+  });
+});
