@@ -32,3 +32,8 @@ input:focus {
 [role='switch'] [style*='rgb(0, 150, 136)'] {
   background-color: #fff !important;
 }
+
+/* A native header truncates a long title before the back button. The web header does not. */
+[aria-level='1'] {
+  max-width: calc(100vw - 112px);
+}
