@@ -23,6 +23,7 @@ import { topicRoutes } from './routes/topic.routes';
 import { unsubscribeRoutes } from './routes/unsubscribe.routes';
 import { weatherRoutes } from './routes/weather.routes';
 import type { AppDependencies } from './types/dependency.types';
+import { RequestLogController } from './utils/logger.utils';
 
 const ROUTE_PLUGINS = [
   healthRoutes,
@@ -61,6 +62,7 @@ export async function createApp(
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = Fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     trustProxy: parseTrustProxy(config.TRUST_PROXY),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { getErrorCode, getErrorMessage } from './error.utils';
@@ -31,4 +31,28 @@ export function createLogger(
     { level, serializers: { req: serializeRequest, err: serializeError } },
     destination,
   );
+}
+
+/** Logs one line per request instead of Fastify's two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = {
+      req: request,
+      res: reply,
+      responseTime: reply.elapsedTime,
+    };
+    if (error) {
+      reply.log.error({ ...fields, err: error }, 'request failed');
+    } else {
+      reply.log.info(fields, 'request completed');
+    }
+  }
 }
