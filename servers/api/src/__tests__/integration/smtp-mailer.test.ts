@@ -1,10 +1,8 @@
 import { expect, test } from 'vitest';
-import { createSmtpMailer } from '../../adapters/smtp-mailer.adapter';
 import { isConnectionError } from '../../db/connection-error';
 import { createLogger } from '../../utils/logger.utils';
 import { createSignInApp, extractCode } from '../helpers/account-requests';
 import { startSmtpServer } from '../helpers/smtp-server';
-import { TEST_ENVIRONMENT } from '../helpers/test-app';
 import { setUpDatabase } from '../helpers/test-database';
 
 const EMAIL = 'ada@cityvane.test';
