@@ -43,9 +43,9 @@ export interface PlaceRow extends Coordinates {
   photoIds: string[];
   /** The state at the reference time; null is unknown. */
   isOpen: boolean | null;
-  /** The next closing or opening, if all the time up to and including it is known. */
-  nextChangeAt: Date | null;
-  /** Multirange literals around the reference week. Null without a schedule, or if not requested. */
+  /** The epoch minute of the next closing or opening, if all the time up to and including it is known. */
+  nextChangeMinute: number | null;
+  /** Multiranges of epoch minutes around the reference week. Null without a schedule, or if not requested. */
   openIntervals: string | null;
   knownIntervals: string | null;
 }

@@ -1,5 +1,6 @@
 import {
   getDistanceM,
+  MINUTE_MS,
   PLACE_CATEGORIES,
   type Coordinates,
   type Place,
@@ -52,7 +53,11 @@ export function toPlace(
   context: MappingContext,
 ): PlaceLookup {
   const week = context.getWeek(row.timezone);
-  const nextChangeAt = row.nextChangeAt?.toISOString() ?? null;
+  const nextChange =
+    row.nextChangeMinute === null
+      ? null
+      : new Date(row.nextChangeMinute * MINUTE_MS);
+  const nextChangeAt = nextChange?.toISOString() ?? null;
   const place: PlaceLookup = {
     id: row.id,
     name: row.name,
@@ -71,7 +76,7 @@ export function toPlace(
     closesAt: row.isOpen === true ? nextChangeAt : null,
     opensAt: row.isOpen === false ? nextChangeAt : null,
     utcOffsetMinutes: week.getOffsetMinutes(
-      (row.nextChangeAt ?? context.referenceTime).getTime(),
+      (nextChange ?? context.referenceTime).getTime(),
     ),
   };
   if (context.isPremium) {

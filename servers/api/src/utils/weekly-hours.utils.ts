@@ -6,16 +6,13 @@ const DAY_MINUTES = DAY_MS / MINUTE_MS;
 const WEEK_DAYS = 7;
 const WEEK_MINUTES = WEEK_DAYS * DAY_MINUTES;
 
-/** A range as PostgreSQL prints it: ["2027-02-03 08:00:00+00","2027-02-03 17:00:00+00") */
-const RANGE_LITERAL = /"([^"]+)","([^"]+)"/g;
-
 /** The seven local days from a reference time's day. */
 export interface LocalWeek {
   /** The first day's weekday; 0 is Sunday. */
   firstDay: number;
   getOffsetMinutes(instantMs: number): number;
   /** Returns the wall-clock minutes since the first day's midnight, in which every day has 1,440. */
-  toWeekMinute(timestamp: string): number;
+  toWeekMinute(epochMinute: number): number;
 }
 
 /** Half-open, in week minutes. */
@@ -58,10 +55,8 @@ export function createLocalWeek(
   return {
     firstDay: new Date(midnightMs).getUTCDay(),
     getOffsetMinutes,
-    // Places share most of their opening and closing times.
-    toWeekMinute: memoize((timestamp: string) =>
-      Math.floor((toLocalMs(Date.parse(timestamp)) - midnightMs) / MINUTE_MS),
-    ),
+    toWeekMinute: epochMinute =>
+      (toLocalMs(epochMinute * MINUTE_MS) - midnightMs) / MINUTE_MS,
   };
 }
 
@@ -69,15 +64,17 @@ function parseIntervals(
   multirange: string | null,
   week: LocalWeek,
 ): MinuteInterval[] {
-  const intervals: MinuteInterval[] = [];
-  for (const [, start = '', end = ''] of multirange?.matchAll(RANGE_LITERAL) ??
-    []) {
-    intervals.push({
-      start: week.toWeekMinute(start),
-      end: week.toWeekMinute(end),
-    });
+  if (multirange === null) {
+    return [];
   }
-  return intervals;
+  // PostgreSQL prints {[1,2),[3,4)}, which differs from JSON only in its brackets.
+  const ranges: [number, number][] = JSON.parse(
+    `[${multirange.slice(1, -1).replaceAll(')', ']')}]`,
+  );
+  return ranges.map(([start, end]) => ({
+    start: week.toWeekMinute(start),
+    end: week.toWeekMinute(end),
+  }));
 }
 
 function getDayIndex(weekMinute: number): number {

@@ -89,13 +89,11 @@ function createMalformedInputArbitrary(
     ...Object.keys(bodyProperties).map(name =>
       createReplacementArbitrary(input, 'body', name),
     ),
-    fc
-      .oneof(fc.json(), fc.string())
-      .map(body => ({
-        ...input,
-        body,
-        headers: { ...input.headers, 'content-type': 'application/json' },
-      })),
+    fc.oneof(fc.json(), fc.string()).map(body => ({
+      ...input,
+      body,
+      headers: { ...input.headers, 'content-type': 'application/json' },
+    })),
   );
 }
 

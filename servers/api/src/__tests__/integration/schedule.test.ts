@@ -46,7 +46,7 @@ async function insertUsedSchedule() {
 
 async function getStoredOpenNow(id, instant) {
   const { rows } = await database.query(
-    `SELECT CASE WHEN known_intervals @> $2::timestamptz THEN open_intervals @> $2::timestamptz END AS is_open
+    `SELECT CASE WHEN known_intervals @> to_epoch_minute($2) THEN open_intervals @> to_epoch_minute($2) END AS is_open
      FROM schedules WHERE id = $1`,
     [id, instant],
   );

@@ -1,12 +1,22 @@
+-- Schedules count time in minutes since 1970. A page of places reads about 400 such values, and
+-- integers take half the space of timestamps and far less time to print and parse.
+CREATE FUNCTION to_epoch_minute(instant timestamptz) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN floor(date_part('epoch', instant - timestamptz 'epoch') / 60);
+
+CREATE FUNCTION from_epoch_minute(epoch_minute integer) RETURNS timestamptz
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN to_timestamp(epoch_minute * 60::float8);
+
 -- One row per distinct opening_hours value and evaluation context, expanded to dated intervals.
 CREATE TABLE schedules (
   id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   opening_hours text NOT NULL,
   timezone text NOT NULL,
   -- Open inside open_intervals, closed in the rest of known_intervals, unknown at any other time.
-  open_intervals tstzmultirange NOT NULL,
-  known_intervals tstzmultirange NOT NULL,
-  expanded_range tstzrange NOT NULL DEFAULT 'empty',
+  open_intervals int4multirange NOT NULL,
+  known_intervals int4multirange NOT NULL,
+  expanded_range int4range NOT NULL DEFAULT 'empty',
   -- These two columns select the holiday calendars.
   country_code text NOT NULL DEFAULT '',
   region text,

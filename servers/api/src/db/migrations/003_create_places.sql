@@ -65,7 +65,8 @@ RETURN (ends_at - interval '1 millisecond') AT TIME ZONE timezone
 CREATE FUNCTION get_hours_level(schedule schedules) RETURNS smallint LANGUAGE plpgsql STABLE AS $$
 BEGIN
   PERFORM FROM unnest(schedule.open_intervals) AS period
-  WHERE overlaps_night(lower(period), upper(period), schedule.timezone) LIMIT 1;
+  WHERE overlaps_night(from_epoch_minute(lower(period)), from_epoch_minute(upper(period)), schedule.timezone)
+  LIMIT 1;
   RETURN CASE WHEN FOUND THEN 2 ELSE 1 END;
 END $$;
 

@@ -10,7 +10,11 @@ import type {
   PlaceRow,
 } from '../../types/place-query.types';
 import type { Queryable } from '../database';
-import { IS_OPEN, NEXT_CHANGE_AT, PLACE_COLUMNS } from '../place-columns.sql';
+import {
+  IS_OPEN,
+  NEXT_CHANGE_MINUTE,
+  PLACE_COLUMNS,
+} from '../place-columns.sql';
 
 interface NearbyPlaceRow extends PlaceRow {
   sortRank: number;
@@ -46,7 +50,8 @@ const MIN_HOURS_LEVEL = `CASE
  */
 const CRITERIA_COLUMNS = `to_position($1, $2) AS origin, $3::float8 AS max_chord_m,
   $4::boolean AS requires_wheelchair_access, $5::text AS required_diet,
-  $6::timestamptz AS reference_time, $7::timestamptz AS open_until,
+  to_epoch_minute($6) AS reference_minute,
+  to_epoch_minute($7::timestamptz - interval '1 millisecond') AS last_open_minute,
   ${MIN_HOURS_LEVEL} AS min_hours_level`;
 
 function toCriteriaValues(criteria: PlaceCriteria): unknown[] {
@@ -74,8 +79,8 @@ function buildConditions(categoryIds: PlaceCategoryId[]): string {
     AND ${categoryCondition}
     AND (NOT requires_wheelchair_access OR wheelchair = 'yes')
     AND (required_diet IS NULL OR diet IN (required_diet, 'vegan'))
-    AND (open_until IS NULL OR (
-      SELECT open_intervals @> tstzrange(reference_time, open_until)
+    AND (last_open_minute IS NULL OR (
+      SELECT open_intervals @> int4range(reference_minute, last_open_minute + 1)
       FROM schedules WHERE schedules.id = schedule_id))`;
 }
 
@@ -126,13 +131,13 @@ export async function summarizeOpenings(
     `WITH request AS MATERIALIZED (SELECT ${CRITERIA_COLUMNS}),
      matches AS (
        SELECT places.id, ${CHORD_M} AS chord_m, ${IS_OPEN} AS is_open,
-         CASE WHEN NOT ${IS_OPEN} THEN ${NEXT_CHANGE_AT} END AS opens_at
+         CASE WHEN NOT ${IS_OPEN} THEN ${NEXT_CHANGE_MINUTE} END AS opening_minute
        FROM request CROSS JOIN places LEFT JOIN schedules ON schedules.id = schedule_id
        WHERE ${buildConditions(criteria.categoryIds)}
      )
      SELECT
-       (SELECT id FROM matches WHERE opens_at IS NOT NULL
-        ORDER BY opens_at, chord_m, id LIMIT 1) AS "nextOpeningPlaceId",
+       (SELECT id FROM matches WHERE opening_minute IS NOT NULL
+        ORDER BY opening_minute, chord_m, id LIMIT 1) AS "nextOpeningPlaceId",
        (SELECT count(*)::integer FROM matches WHERE is_open IS NULL) AS "unknownHoursCount"`,
     toCriteriaValues(criteria),
   );

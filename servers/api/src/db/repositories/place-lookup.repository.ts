@@ -21,7 +21,7 @@ export async function listPlacesByIds(
   const { rows } = await database.query<PlaceRow>({
     name: 'list-places-by-ids',
     text: `WITH request AS MATERIALIZED (
-             SELECT $1::text[] AS place_ids, $2::timestamptz AS reference_time,
+             SELECT $1::text[] AS place_ids, to_epoch_minute($2) AS reference_minute,
                $3::boolean AS includes_hours
            )
            SELECT ${PLACE_COLUMNS}
@@ -41,7 +41,7 @@ export async function findPlaceDetail(
 ): Promise<PlaceDetailRow | null> {
   const { rows } = await database.query<PlaceDetailRow>({
     name: 'find-place-detail',
-    text: `WITH request AS (SELECT $3::timestamptz AS reference_time, true AS includes_hours)
+    text: `WITH request AS (SELECT to_epoch_minute($3) AS reference_minute, true AS includes_hours)
            SELECT ${PLACE_COLUMNS}, website, phone,
              (SELECT country_code FROM cities WHERE key = places.city_key) AS "countryCode",
              ARRAY(SELECT json_build_object('id', photo_id, 'credit', credit, 'sourceUrl', source_url)

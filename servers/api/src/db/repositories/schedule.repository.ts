@@ -1,5 +1,4 @@
 import { MINUTE_MS, type Coordinates } from '@cityvane/shared';
-import { memoize } from 'es-toolkit';
 import type { PoolClient } from 'pg';
 import type {
   ExpandedSchedule,
@@ -21,17 +20,16 @@ export interface StoredSchedule extends ScheduleDefinition {
 const SCHEDULE_COLUMNS = `id, opening_hours AS "openingHours", timezone,
   country_code AS "countryCode", region, lat, lng`;
 
+function formatRange({ start, end }: Interval): string {
+  return `[${Math.floor(start / MINUTE_MS)},${Math.floor(end / MINUTE_MS)})`;
+}
+
+function formatMultirange(intervals: Interval[]): string {
+  return `{${intervals.map(formatRange).join()}}`;
+}
+
 /** Returns three arrays of range literals: expanded ranges, open intervals and known intervals. */
 function formatIntervalColumns(schedules: ExpandedSchedule[]): string[][] {
-  // Schedules share few distinct instants, and formatting them would dominate an import.
-  const formatMinute = memoize(
-    (minute: number) =>
-      `${new Date(minute * MINUTE_MS).toISOString().slice(0, 16)}Z`,
-  );
-  const formatRange = ({ start, end }: Interval): string =>
-    `[${formatMinute(start / MINUTE_MS)},${formatMinute(end / MINUTE_MS)})`;
-  const formatMultirange = (intervals: Interval[]): string =>
-    `{${intervals.map(formatRange).join()}}`;
   return [
     schedules.map(schedule => formatRange(schedule.expandedRange)),
     schedules.map(schedule => formatMultirange(schedule.openIntervals)),
@@ -51,16 +49,10 @@ export async function listSchedulesByValue(
   requiredRange: Interval,
 ): Promise<(StoredSchedule & { isOutdated: boolean })[]> {
   const { rows } = await transaction.query(
-    `SELECT ${SCHEDULE_COLUMNS}, NOT expanded_range @> tstzrange($4, $5) AS "isOutdated"
+    `SELECT ${SCHEDULE_COLUMNS}, NOT expanded_range @> $4::int4range AS "isOutdated"
      FROM schedules
      WHERE opening_hours = ANY($1) AND country_code = $2 AND region IS NOT DISTINCT FROM $3`,
-    [
-      openingHoursValues,
-      countryCode,
-      region,
-      new Date(requiredRange.start),
-      new Date(requiredRange.end),
-    ],
+    [openingHoursValues, countryCode, region, formatRange(requiredRange)],
   );
   return rows;
 }
@@ -74,14 +66,9 @@ export async function listOutdatedSchedules(
 ): Promise<StoredSchedule[]> {
   const { rows } = await transaction.query<StoredSchedule>(
     `SELECT ${SCHEDULE_COLUMNS} FROM schedules
-     WHERE NOT expanded_range @> tstzrange($1, $2) AND id > $3
-     ORDER BY id LIMIT $4`,
-    [
-      new Date(requiredRange.start),
-      new Date(requiredRange.end),
-      afterId,
-      limit,
-    ],
+     WHERE NOT expanded_range @> $1::int4range AND id > $2
+     ORDER BY id LIMIT $3`,
+    [formatRange(requiredRange), afterId, limit],
   );
   return rows;
 }
@@ -93,7 +80,7 @@ export async function insertSchedules(
   const { rows } = await transaction.query<StoredSchedule>(
     `INSERT INTO schedules (expanded_range, open_intervals, known_intervals,
        opening_hours, timezone, country_code, region, lat, lng)
-     SELECT * FROM unnest($1::tstzrange[], $2::tstzmultirange[], $3::tstzmultirange[],
+     SELECT * FROM unnest($1::int4range[], $2::int4multirange[], $3::int4multirange[],
        $4::text[], $5::text[], $6::text[], $7::text[], $8::float8[], $9::float8[])
      RETURNING ${SCHEDULE_COLUMNS}`,
     [
@@ -118,7 +105,7 @@ export async function updateScheduleIntervals(
      SET expanded_range = expansion.expanded_range,
        open_intervals = expansion.open_intervals,
        known_intervals = expansion.known_intervals
-     FROM unnest($1::tstzrange[], $2::tstzmultirange[], $3::tstzmultirange[], $4::integer[])
+     FROM unnest($1::int4range[], $2::int4multirange[], $3::int4multirange[], $4::integer[])
        AS expansion (expanded_range, open_intervals, known_intervals, id)
      WHERE schedules.id = expansion.id`,
     [...formatIntervalColumns(schedules), schedules.map(({ id }) => id)],
