@@ -7,7 +7,7 @@ import { ScreenScrollView } from '../components/ScreenScrollView';
 import { isEventUnlistedError, useEvent } from '../hooks/useEvent';
 import type { RootScreenProps } from '../navigation/navigation.types';
 import { EventDetailContent } from './EventDetail/EventDetailContent';
-import { EventsUnlistedState } from './shared/EventsUnlistedState';
+import { EventsUnlistedState } from './common/EventsUnlistedState';
 
 export function EventDetailScreen({
   route,

@@ -10,9 +10,9 @@ import { SPACING } from '../constants/theme.constants';
 import { useRequirePremium } from '../hooks/useRequirePremium';
 import { useSearchLocation } from '../hooks/useSearchLocation';
 import { CityEvents } from './Events/CityEvents';
-import { PlannedTimeBar } from './shared/PlannedTimeBar';
-import { PremiumGate } from './shared/PremiumGate';
-import { SearchPointGate } from './shared/SearchPointGate';
+import { PlannedTimeBar } from './common/PlannedTimeBar';
+import { PremiumGate } from './common/PremiumGate';
+import { SearchPointGate } from './common/SearchPointGate';
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();

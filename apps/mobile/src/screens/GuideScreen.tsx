@@ -4,7 +4,7 @@ import { TabHeader, TabScreen } from '../components/TabScreen';
 import { useGuide } from '../hooks/useGuide';
 import { useSearchLocation } from '../hooks/useSearchLocation';
 import { GuideContent } from './Guide/GuideContent';
-import { PremiumGate } from './shared/PremiumGate';
+import { PremiumGate } from './common/PremiumGate';
 
 export function GuideScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import type { HomeStackParams } from '../navigation/navigation.types';
 import { HomeContent } from './Home/HomeContent';
 import { HomeHeader } from './Home/HomeHeader';
 import { HomeSkeleton } from './Home/HomeSkeleton';
-import { PlannedTimeBar } from './shared/PlannedTimeBar';
-import { SearchPointGate } from './shared/SearchPointGate';
+import { PlannedTimeBar } from './common/PlannedTimeBar';
+import { SearchPointGate } from './common/SearchPointGate';
 
 export function HomeScreen({
   navigation,

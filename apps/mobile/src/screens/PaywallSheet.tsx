@@ -14,7 +14,7 @@ import { PaywallFooter } from './Paywall/PaywallFooter';
 import { PaywallOffer } from './Paywall/PaywallOffer';
 import { PlanPicker } from './Paywall/PlanPicker';
 import { usePaywallVisibility } from './Paywall/usePaywallVisibility';
-import { SignInForm } from './shared/SignInForm';
+import { SignInForm } from './common/SignInForm';
 
 export function PaywallSheet(): ReactElement | null {
   const request = usePaywallRequest();

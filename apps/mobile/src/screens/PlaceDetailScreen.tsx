@@ -10,8 +10,8 @@ import { usePlaceDetail } from '../hooks/usePlaceDetail';
 import type { RootScreenProps } from '../navigation/navigation.types';
 import { getErrorCode } from '../utils/error.utils';
 import { PlacePage } from './PlaceDetail/PlacePage';
-import { PlannedTimeBar } from './shared/PlannedTimeBar';
-import { PremiumGate } from './shared/PremiumGate';
+import { PlannedTimeBar } from './common/PlannedTimeBar';
+import { PremiumGate } from './common/PremiumGate';
 
 type PlaceDetailProps = RootScreenProps<'PlaceDetail'>;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { PlaceFilters } from './PlaceList/PlaceFilters';
 import { PlaceResults } from './PlaceList/PlaceResults';
-import { PlannedTimeBar } from './shared/PlannedTimeBar';
-import { SearchPointGate } from './shared/SearchPointGate';
+import { PlannedTimeBar } from './common/PlannedTimeBar';
+import { SearchPointGate } from './common/SearchPointGate';
 
 export function PlaceListScreen(): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { ScreenScrollView } from '../components/ScreenScrollView';
 import { TabHeader, TabScreen } from '../components/TabScreen';
 import { useIsSignedIn } from '../hooks/useAccount';
 import { SavedList } from './Saved/SavedList';
-import { PlannedTimeBar } from './shared/PlannedTimeBar';
+import { PlannedTimeBar } from './common/PlannedTimeBar';
 
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useSignInForm } from '../hooks/useSignInForm';
 import type { RootScreenProps } from '../navigation/navigation.types';
-import { SignInForm } from './shared/SignInForm';
+import { SignInForm } from './common/SignInForm';
 
 export function SignInScreen({
   navigation,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ErrorState } from '../components/ErrorState';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { useTopicPreference } from '../hooks/useTopicPreference';
-import { PremiumGate } from './shared/PremiumGate';
+import { PremiumGate } from './common/PremiumGate';
 import { TopicGridSkeleton } from './Topics/TopicGrid';
 import { TopicsForm } from './Topics/TopicsForm';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import type { RootScreenProps } from '../navigation/navigation.types';
-import { PremiumGate } from './shared/PremiumGate';
+import { PremiumGate } from './common/PremiumGate';
 import { SelectedEvents } from './WeeklySelection/SelectedEvents';
 
 export function WeeklySelectionScreen({

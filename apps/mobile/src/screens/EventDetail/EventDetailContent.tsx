@@ -18,7 +18,7 @@ import { SPACING } from '../../constants/theme.constants';
 import { useCurrentTime } from '../../contexts/CurrentTimeContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { hasEventEnded } from '../../utils/event-time.utils';
-import { DetailScrollView } from '../shared/DetailScrollView';
+import { DetailScrollView } from '../common/DetailScrollView';
 import { EventActions } from './EventActions';
 import { EventFacts } from './EventFacts';
 import { OpenAfterSection } from './OpenAfterSection';

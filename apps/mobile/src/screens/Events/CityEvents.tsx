@@ -10,7 +10,7 @@ import { useEvents } from '../../hooks/useEvents';
 import { useReferenceTime } from '../../hooks/useReferenceTime';
 import { formatWindowName } from '../../utils/event-list.utils';
 import { toLocationTime } from '../../utils/time.utils';
-import type { CoveredLocation } from '../shared/SearchPointGate';
+import type { CoveredLocation } from '../common/SearchPointGate';
 import { EventCategoryChips } from './EventCategoryChips';
 import { EventList } from './EventList';
 import { NoEventsState } from './NoEventsState';

@@ -11,7 +11,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useCurrentTime } from '../../contexts/CurrentTimeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { omitEndedEvents } from '../../utils/guide.utils';
-import { SearchPointGate } from '../shared/SearchPointGate';
+import { SearchPointGate } from '../common/SearchPointGate';
 import { GuideSections } from './GuideSections';
 import { GuideSkeleton } from './GuideSkeleton';
 import { NoSectionsState } from './NoSectionsState';

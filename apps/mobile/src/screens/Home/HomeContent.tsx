@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../store/store.hooks';
 import { createPlacesQuery } from '../../utils/place-query.utils';
 import { getSuggestions } from '../../utils/suggestion.utils';
 import { toLocationTime } from '../../utils/time.utils';
-import { ListBanners } from '../shared/ListBanners';
+import { ListBanners } from '../common/ListBanners';
 import { CategoryChips } from './CategoryChips';
 import { NearestPlacesCard } from './NearestPlacesCard';
 import { OpenNowSwitch } from './OpenNowSwitch';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { TextButton } from '../../components/TextButton';
 import { useIsPremium } from '../../hooks/useAccount';
 import { useRequirePremium } from '../../hooks/useRequirePremium';
-import { PlanAheadSheet } from '../shared/PlanAheadSheet';
+import { PlanAheadSheet } from '../common/PlanAheadSheet';
 
 interface PlanAheadButtonProps {
   location: LocationInfo;

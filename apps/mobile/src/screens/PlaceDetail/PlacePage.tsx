@@ -6,7 +6,7 @@ import {
   DetailBanner,
 } from '../../components/DetailBanner';
 import { getPlaceStyle } from '../../utils/place-category.utils';
-import { DetailScrollView } from '../shared/DetailScrollView';
+import { DetailScrollView } from '../common/DetailScrollView';
 import { ContactCard } from './ContactCard';
 import { HoursCard } from './HoursCard';
 import { CAROUSEL_HEIGHT, PhotoCarousel } from './PhotoCarousel';

@@ -8,7 +8,7 @@ import { SPACING } from '../../constants/theme.constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import type { PlacesResult } from '../../hooks/usePlaces';
-import { ListBanners } from '../shared/ListBanners';
+import { ListBanners } from '../common/ListBanners';
 import { PlaceListFooter } from './PlaceListFooter';
 
 interface PlaceRowsProps {

@@ -13,8 +13,8 @@ import { useCurrentTime } from '../../contexts/CurrentTimeContext';
 import { isEventUnlistedError, useEventsById } from '../../hooks/useEvent';
 import { useOpenEvent } from '../../hooks/useOpenEvent';
 import { hasEventEnded, hasEventStarted } from '../../utils/event-time.utils';
-import { AllEventsButton } from '../shared/AllEventsButton';
-import { EventsUnlistedState } from '../shared/EventsUnlistedState';
+import { AllEventsButton } from '../common/AllEventsButton';
+import { EventsUnlistedState } from '../common/EventsUnlistedState';
 
 interface SelectedEventsProps {
   eventIds: string[];
