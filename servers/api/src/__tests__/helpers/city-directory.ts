@@ -8,7 +8,7 @@ import { getPointAtDistance } from './place-helpers';
 import { VIENNA_CENTER } from './row-builders';
 import { createTestClock } from './test-clock';
 
-export const VIENNA_SETTINGS = {
+const VIENNA_SETTINGS = {
   key: 'vienna',
   name: 'Vienna',
   countryCode: 'AT',
