@@ -5,7 +5,7 @@ import {
   type SearchQuery,
   type SearchResult,
 } from '@cityvane/shared';
-import { compact, uniq, uniqWith } from 'es-toolkit';
+import { compact, uniq, uniqWith, without } from 'es-toolkit';
 import type { Pool } from 'pg';
 import {
   listCorrections,
@@ -17,11 +17,19 @@ import {
 } from '../db/repositories/search.repository';
 import { parseOptionalOrigin } from '../utils/origin.utils';
 import { normalizeName } from '../utils/text.utils';
-import { listAlphabet, listTypoPatterns } from '../utils/typo.utils';
+import {
+  listAlphabet,
+  listTypoPatterns,
+  simplifySpelling,
+} from '../utils/typo.utils';
 
 const RESULT_LIMIT = 10;
 /** A neighbourhood is often mapped both as a point and as an area. */
 const SAME_NEIGHBOURHOOD_DISTANCE_M = 3000;
+/** One rare word finds a name, and long words tend to be rare. */
+const MAX_LOOKUP_WORD_COUNT = 3;
+/** Such as `BY` or `DE-BY`. */
+const REGION_CODE_PATTERN = /^([a-z]{2}-)?[a-z\d]{1,3}$/i;
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
@@ -32,6 +40,12 @@ type SearchStrategy = (
   origin: Coordinates | null,
 ) => Promise<SearchResult[]>;
 
+/** `region` selects a holiday calendar, so it may be a code or have a suffix, as in `Bayern/EVANG`. */
+function findRegionName(region: string | null): string | null {
+  const name = region?.split('/')[0]?.trim();
+  return name && !REGION_CODE_PATTERN.test(name) ? name : null;
+}
+
 function toCityResult({
   name,
   region,
@@ -39,9 +53,10 @@ function toCityResult({
   lat,
   lng,
 }: CityMatch): SearchResult {
-  const description = compact([region, countryNames.of(countryCode)]).join(
-    ', ',
-  );
+  const description = compact([
+    findRegionName(region),
+    countryNames.of(countryCode),
+  ]).join(', ');
   return { label: name, description, kind: 'city', lat, lng };
 }
 
@@ -68,21 +83,50 @@ function isSameNeighbourhood(first: NameMatch, second: NameMatch): boolean {
   );
 }
 
+async function listNameResults(
+  database: Pool,
+  nameQuery: Omit<NameQuery, 'limit'>,
+): Promise<SearchResult[]> {
+  // The margin replaces duplicate neighbourhoods.
+  const limit = 2 * RESULT_LIMIT;
+  const names = await listMatchingNames(database, { ...nameQuery, limit });
+  return uniqWith(names, isSameNeighbourhood).map(toNameResult);
+}
+
 /** Cities precede every neighbourhood and place. */
 async function listResults(
   database: Pool,
   cityPatterns: string[],
   nameQuery: Omit<NameQuery, 'limit'>,
 ): Promise<SearchResult[]> {
-  const [cities, names] = await Promise.all([
+  const [cities, nameResults] = await Promise.all([
     listMatchingCities(database, cityPatterns, nameQuery.origin),
-    // The margin replaces duplicate neighbourhoods.
-    listMatchingNames(database, { ...nameQuery, limit: 2 * RESULT_LIMIT }),
+    listNameResults(database, nameQuery),
   ]);
-  return [
-    ...cities.map(toCityResult),
-    ...uniqWith(names, isSameNeighbourhood).map(toNameResult),
-  ];
+  return [...cities.map(toCityResult), ...nameResults];
+}
+
+/** Returns nothing for a single word, which a phrase lookup already covers. */
+function selectLookupWords(words: string[]): string[] {
+  if (words.length < 2) {
+    return [];
+  }
+  return uniq(words)
+    .toSorted((first, second) => second.length - first.length)
+    .slice(0, MAX_LOOKUP_WORD_COUNT);
+}
+
+/** Creates a strategy that returns the results of the first of `strategies` that has any. */
+function chainStrategies(...strategies: SearchStrategy[]): SearchStrategy {
+  return async (database, input, origin) => {
+    for (const strategy of strategies) {
+      const results = await strategy(database, input, origin);
+      if (results.length > 0) {
+        return results;
+      }
+    }
+    return [];
+  };
 }
 
 const searchAsTyped: SearchStrategy = (database, input, origin) => {
@@ -96,10 +140,11 @@ const searchAsTyped: SearchStrategy = (database, input, origin) => {
     // A café called "Tokio" must not hide Tokyo.
     ...listTypoPatterns(text),
   ];
-  const words = text.includes(' ') ? uniq(text.split(' ')) : [];
+  const words = text.split(' ');
   return listResults(database, cityPatterns, {
     phrases: [text],
-    words,
+    lookupWords: selectLookupWords(words),
+    requiredWords: words,
     origin,
   });
 };
@@ -113,8 +158,45 @@ const searchWithTypo: SearchStrategy = async (database, input, origin) => {
     listAlphabet(text),
   );
   const cityPatterns = typoPatterns.map(pattern => `${pattern}%`);
-  return listResults(database, cityPatterns, { phrases, words: [], origin });
+  return listResults(database, cityPatterns, {
+    phrases,
+    lookupWords: [],
+    requiredWords: [],
+    origin,
+  });
 };
+
+/** Answers "royal musem" with "Royal Ontario Museum", where the words are not consecutive. */
+const searchWithMisspeltWord: SearchStrategy = async (
+  database,
+  input,
+  origin,
+) => {
+  const words = normalizeName(input).split(' ');
+  for (const word of selectLookupWords(words)) {
+    const corrections = await listCorrections(
+      database,
+      listTypoPatterns(word),
+      listAlphabet(word),
+    );
+    const results = await listNameResults(database, {
+      phrases: [],
+      lookupWords: corrections,
+      requiredWords: without(words, word),
+      origin,
+    });
+    if (results.length > 0) {
+      return results;
+    }
+  }
+  return [];
+};
+
+const searchByName = chainStrategies(
+  searchAsTyped,
+  searchWithTypo,
+  searchWithMisspeltWord,
+);
 
 /** Answers "cafe central vienna" and "vienna austria" with the other words' matches near the city. */
 const searchInNamedCity: SearchStrategy = async (database, input) => {
@@ -129,7 +211,7 @@ const searchInNamedCity: SearchStrategy = async (database, input) => {
   }
   const nameLength = city.matchedName.length;
   if (text.endsWith(` ${city.matchedName}`)) {
-    return searchAsTyped(database, text.slice(0, -nameLength), city);
+    return searchByName(database, text.slice(0, -nameLength), city);
   }
   return [
     toCityResult(city),
@@ -137,7 +219,25 @@ const searchInNamedCity: SearchStrategy = async (database, input) => {
   ];
 };
 
-/** Returns the results of the first strategy that has any. */
+const searchByNameOrCity = chainStrategies(searchByName, searchInNamedCity);
+
+const searchWithSimplifiedSpelling: SearchStrategy = async (
+  database,
+  input,
+  origin,
+) => {
+  const text = normalizeName(input);
+  const simplifiedText = simplifySpelling(text);
+  return simplifiedText === text
+    ? []
+    : searchByNameOrCity(database, simplifiedText, origin);
+};
+
+const searchWithAllStrategies = chainStrategies(
+  searchByNameOrCity,
+  searchWithSimplifiedSpelling,
+);
+
 export async function searchNames(
   database: Pool,
   query: SearchQuery,
@@ -148,11 +248,6 @@ export async function searchNames(
   if (normalizeName(input) === '') {
     return [];
   }
-  for (const strategy of [searchAsTyped, searchWithTypo, searchInNamedCity]) {
-    const results = await strategy(database, input, origin);
-    if (results.length > 0) {
-      return results.slice(0, RESULT_LIMIT);
-    }
-  }
-  return [];
+  const results = await searchWithAllStrategies(database, input, origin);
+  return results.slice(0, RESULT_LIMIT);
 }

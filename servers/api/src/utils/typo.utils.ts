@@ -45,3 +45,15 @@ export function listAlphabet(normalizedText: string): string[] {
     .filter(character => /[\p{Ll}\p{Lo}]/u.test(character));
   return [' ', ...letters];
 }
+
+/**
+ * Rewrites what people type for ä, ö, ü, & and St. to the form that `normalizeName` gives those,
+ * and drops a leading "the".
+ */
+export function simplifySpelling(normalizedText: string): string {
+  return normalizedText
+    .replace(/^the /, '')
+    .replaceAll(' and ', ' ')
+    .replace(/(^| )saint /g, '$1st ')
+    .replace(/([aou])e/g, '$1');
+}

@@ -70,6 +70,25 @@ test.each([
   expect(await listLabels(q)).toEqual([name]);
 });
 
+test.each([
+  ['Bayern', 'Bayern, Germany'],
+  ['Bayern/EVANG', 'Bayern, Germany'],
+  ['DE-BY', 'Germany'],
+  ['by', 'Germany'],
+])(
+  'a city with region %s has the description "%s"',
+  async (region, description) => {
+    await insertCity(database, {
+      key: 'munich',
+      name: 'Munich',
+      country_code: 'DE',
+      region,
+    });
+
+    expect(await listResults('munich')).toMatchObject([{ description }]);
+  },
+);
+
 test('an alias finds its city', async () => {
   await insertCity(database, TOKYO);
 
@@ -93,6 +112,21 @@ test.each([
   ['a wrong first letter', 'zentral', 'Café Central'],
   ['two transposed letters', 'cetnral', 'Café Central'],
   ['a missing space', 'cafecentral', 'Café Central'],
+  [
+    'a typo in the last of separate words',
+    'royal musem',
+    'Royal Ontario Museum',
+  ],
+  [
+    'a typo in the first of separate words',
+    'royl museum',
+    'Royal Ontario Museum',
+  ],
+  ['a typo before a city name', 'zentral vienna', 'Café Central'],
+  ['several transliterated umlauts', 'loewenbraeukeller', 'Löwenbräukeller'],
+  ['"and" for an ampersand', 'fish and chips', 'Fish & Chips'],
+  ['"saint" for St.', 'saint lawrence market', 'St. Lawrence Market'],
+  ['an extra "the"', 'the cn tower', 'CN Tower'],
   ['a typo in Cyrillic', 'эрметаж', 'Эрмитаж'],
   ['one Han character', '東', '東京タワー'],
   ['Han characters inside the name', '東京', 'ホテル東京本館'],
@@ -109,6 +143,12 @@ test('a typo finds a neighbourhood', async () => {
   await insertNeighbourhood(database, 'Kluuvi');
 
   expect(await listLabels('kluvi')).toEqual(['Kluuvi']);
+});
+
+test('a corrected word does not find a name that lacks the other words', async () => {
+  await insertPlace(database, { name: 'Textile Museum' });
+
+  expect(await listLabels('royal musem')).toEqual([]);
 });
 
 test('two typos find nothing', async () => {

@@ -5,8 +5,6 @@ import type { Queryable } from '../database';
 // Terms are read in alphabetical order, in which an exact name comes first.
 const NEAREST_CITY_TERM_LIMIT = 1000;
 const WORLD_TERM_LIMIT = 200;
-/** One rare word finds a name, and long words tend to be rare. */
-const MAX_LOOKUP_WORD_COUNT = 3;
 
 const STARTS_WITH_PREFIX = `term BETWEEN prefix AND prefix || U&'\\+10FFFF'`;
 const OPTIONAL_ORIGIN =
@@ -25,8 +23,9 @@ export interface CityMatch extends Coordinates {
 export interface NameQuery {
   /** A name matches if one of its terms starts with one of these. */
   phrases: string[];
-  /** A name also matches if each of these starts a word of the name or of its city's names. */
-  words: string[];
+  /** A name also matches if one of these and all `requiredWords` each start one of its words. */
+  lookupWords: string[];
+  requiredWords: string[];
   origin: Coordinates | null;
   limit: number;
 }
@@ -97,7 +96,7 @@ function selectTerms(condition: string, limit: number): string {
  */
 export async function listMatchingNames(
   database: Queryable,
-  { phrases, words, origin, limit }: NameQuery,
+  { phrases, lookupWords, requiredWords, origin, limit }: NameQuery,
 ): Promise<NameMatch[]> {
   const { rows } = await database.query<NameMatch>({
     name: 'list-matching-names',
@@ -140,10 +139,8 @@ export async function listMatchingNames(
       origin?.lat,
       origin?.lng,
       phrases,
-      words
-        .toSorted((first, second) => second.length - first.length)
-        .slice(0, MAX_LOOKUP_WORD_COUNT),
-      words.map(word => `% ${word}%`),
+      lookupWords,
+      requiredWords.map(word => `% ${word}%`),
       limit,
     ],
   });
