@@ -77,7 +77,7 @@ describe('the guide of a city without articles', () => {
 
     const [food] = await generateSections();
 
-    expect(food.body).toContain('Brewery is a well-known restaurant');
+    expect(food.body).toContain('Brewery\nThis well-known restaurant is');
   });
 
   test('puts a well-known park before a rated one at the centre', async () => {
@@ -115,7 +115,7 @@ describe('the guide of a city without articles', () => {
     expect(await generateSections()).toMatchObject([
       {
         key: 'things_to_do',
-        body: 'Salt Tower is an attraction on Graben, about 1.2 km from the city centre.',
+        body: 'Salt Tower\nThis attraction is on Graben, about 1.2 km from the city centre.',
       },
     ]);
   });
@@ -131,7 +131,7 @@ describe('the guide of a city without articles', () => {
     const weekend = (await generateSections()).at(-1);
 
     expect(weekend.items[0].text).toBe(
-      'Take a walk in Stadtpark, about 400 m from the city centre, then stop at Café Uno, a café about 400 m away.',
+      'Take a walk in this park, about 400 m from the city centre, then stop at Café Uno, a café about 400 m away.',
     );
   });
 });

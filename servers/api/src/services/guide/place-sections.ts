@@ -47,14 +47,16 @@ function formatApproximateDistance(distanceM: number): string {
     : `about ${numberFormat.format(distanceM / 1000)} km`;
 }
 
-function describePlace(place: GuidePlace, nounPhrase: string): GuideItem {
+function describePlace(place: GuidePlace, noun: string): GuideItem {
   const street = place.street ? ` on ${place.street},` : '';
   const distance = formatApproximateDistance(place.distanceM);
   const rating =
-    place.rating === null ? '' : `, rated ${place.rating.toFixed(1)} out of 10`;
+    place.rating === null
+      ? ''
+      : `, and is rated ${place.rating.toFixed(1)} out of 10`;
   return createGuideItem({
     title: place.name,
-    text: `${place.name} is ${nounPhrase}${street} ${distance} from the city centre${rating}.`,
+    text: `This ${noun} is${street} ${distance} from the city centre${rating}.`,
   });
 }
 
@@ -105,7 +107,7 @@ const generateFoodItems: ItemGenerator = async (database, city) => {
       .map(restaurant =>
         describePlace(
           restaurant,
-          restaurant.isWellKnown ? 'a well-known restaurant' : 'a restaurant',
+          restaurant.isWellKnown ? 'well-known restaurant' : 'restaurant',
         ),
       ),
   ];
@@ -122,10 +124,8 @@ const generateSightItems: ItemGenerator = async (database, city) => {
     SEPARATE_CATEGORY_IDS,
   );
   return [
-    ...museums.map(museum => describePlace(museum, 'a museum or gallery')),
-    ...attractions.map(attraction =>
-      describePlace(attraction, 'an attraction'),
-    ),
+    ...museums.map(museum => describePlace(museum, 'museum or gallery')),
+    ...attractions.map(attraction => describePlace(attraction, 'attraction')),
   ];
 };
 
@@ -139,7 +139,7 @@ const generateWalkItems: ItemGenerator = async (database, city) => {
   const items: GuideItem[] = [];
   for (const park of parks) {
     const cafe = await findNearestCafe(database, park.id, MAX_CAFE_DISTANCE_M);
-    const walk = `Take a walk in ${park.name}, ${formatApproximateDistance(park.distanceM)} from the city centre`;
+    const walk = `Take a walk in this park, ${formatApproximateDistance(park.distanceM)} from the city centre`;
     const text = cafe
       ? `${walk}, then stop at ${cafe.name}, a café ${formatApproximateDistance(cafe.distanceM)} away.`
       : `${walk}.`;
