@@ -55,6 +55,47 @@ test('an endDate without a time includes its day', () => {
   });
 });
 
+test.each([
+  ['2027-03-05T19:00', 'PT1H30M', '2027-03-05T19:30Z'],
+  ['2027-03-05T19:00', 'PT1.5H', '2027-03-05T19:30Z'],
+  ['2027-03-05T19:00', 'PT90M', '2027-03-05T19:30Z'],
+  ['2027-03-27T23:00', 'PT5H', '2027-03-28T03:00Z'],
+  ['2027-03-05', 'P3D', '2027-03-07T23:00Z'],
+  ['2027-03-05', 'P2W', '2027-03-18T23:00Z'],
+  ['2027-03-05', 'P1M', '2027-04-04T22:00Z'],
+  ['2027-03-05', 'PT2H', '2027-03-05T23:00Z'],
+])(
+  'startDate %s with duration %s ends at %s',
+  (startDate, duration, expected) => {
+    expect(parseEvent({ startDate, duration }).endsAt).toEqual(
+      new Date(expected),
+    );
+  },
+);
+
+test('an endDate takes precedence over a duration', () => {
+  expect(
+    parseEvent({ endDate: '2027-03-05T23:00', duration: 'PT1H' }).endsAt,
+  ).toEqual(new Date('2027-03-05T22:00Z'));
+});
+
+test.each(['two hours', '-PT2H', 'PT0S'])('duration %j is no end', duration => {
+  expect(parseEvent({ duration }).endsAt).toBeNull();
+});
+
+test("a schedule's duration ends each occurrence", () => {
+  const eventSchedule = {
+    repeatFrequency: 'P1W',
+    endDate: '2027-03-12',
+    duration: 'PT2H',
+  };
+
+  expect(parseDocument({ ...EVENT, eventSchedule }).events).toMatchObject([
+    { endsAt: new Date('2027-03-05T20:00Z') },
+    { endsAt: new Date('2027-03-12T20:00Z') },
+  ]);
+});
+
 test('an endDate that repeats the date of a timed start is no end', () => {
   expect(parseEvent({ endDate: '2027-03-05' }).endsAt).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@cityvane/shared';
-import { compact } from 'es-toolkit';
+import { compact, omit, pick } from 'es-toolkit';
 import type ICAL from 'ical.js';
 import type { EventTimes, TimeRange } from '../../types/event.types';
 import { isValidTimezone, toLocalTime } from '../../utils/timezone.utils';
@@ -9,6 +9,7 @@ import {
   toInclusiveTimes,
   type ZonedTime,
 } from './event-time';
+import { findDurationEnd } from './json-ld-duration';
 import {
   getLiteral,
   getLiterals,
@@ -50,7 +51,11 @@ function getEnd(
   const endDate = getTime(node, 'endDate', timezone);
   const endTime = getLiteral(node.endTime);
   if (!endTime) {
-    return endDate;
+    const isStartDay =
+      endDate?.isDate && endDate.localTime.isSame(start.localTime, 'day');
+    return endDate && !isStartDay
+      ? endDate
+      : findDurationEnd(getLiteral(node.duration), start);
   }
   return endDate?.localTime.isAfter(start.localTime, 'day')
     ? parseTimeOfDay('endTime', endTime, endDate, timezone)
@@ -100,7 +105,7 @@ function expandSchedule(
     return listStarts(schedule, rule, timezone, range).map(start =>
       toInclusiveTimes(
         start,
-        getEnd({ endTime: schedule.endTime }, start, timezone),
+        getEnd(omit(schedule, ['endDate']), start, timezone),
       ),
     );
   }
@@ -115,10 +120,12 @@ export function listEventTimes(
   range: TimeRange,
 ): EventTimes[] {
   // Beside a schedule, the event's own dates span the whole series.
-  const dates = { startDate: event.startDate, endDate: event.endDate };
+  const dates = pick(event, ['startDate', 'endDate', 'duration']);
   const schedules = getNodes(event.eventSchedule).map(schedule => {
     const isSingleDate = schedule.startDate && !parseScheduleRule(schedule);
-    return isSingleDate ? schedule : { ...dates, ...schedule };
+    return isSingleDate
+      ? { duration: event.duration, ...schedule }
+      : { ...dates, ...schedule };
   });
   return (schedules.length > 0 ? schedules : [dates]).flatMap(schedule =>
     expandSchedule(schedule, timezone, range),
