@@ -66,6 +66,12 @@ test('a point is named after the nearest neighbourhood', async () => {
   );
 });
 
+test('a neighbourhood in another script is named in English', async () => {
+  await insertNeighbourhood(database, '恵比寿', { english_name: 'Ebisu' });
+
+  expect((await getLocation(VIENNA_CENTER)).neighbourhoodName).toBe('Ebisu');
+});
+
 test('a point is not named after a distant neighbourhood', async () => {
   await insertNeighbourhood(database, 'Brigittenau', getPointAtDistance(1600));
 

@@ -22,7 +22,7 @@ export async function findCoveredLocation(
              SELECT to_position($1, $2) AS origin, $3::float8 AS neighbourhood_radius_m
            )
            SELECT key AS "cityKey", name AS "cityName", timezone,
-             (SELECT name FROM neighbourhoods
+             (SELECT coalesce(english_name, name) FROM neighbourhoods
               WHERE position <@ cube_enlarge(origin, neighbourhood_radius_m, 3)
                 AND position <-> origin <= neighbourhood_radius_m
               ORDER BY position <-> origin LIMIT 1) AS "neighbourhoodName"
