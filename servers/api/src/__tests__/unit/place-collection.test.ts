@@ -7,6 +7,7 @@ const CAFE_TAGS = { name: 'Uno', amenity: 'cafe' };
 function collectFeature(tags, { countryCode = 'AT', point = POINT } = {}) {
   return collectPlaces([{ id: 'node/1', tags, point }], {
     ...POINT,
+    name: 'Vienna',
     radiusKm: 10,
     countryCode,
   });
@@ -50,6 +51,8 @@ describe('collectPlaces', () => {
     [{ amenity: 'bank' }, 'no supported category'],
     [{ abandoned: 'yes' }, 'disused'],
     [{ name: 'Uno (closed)' }, 'disused'],
+    [{ name: 'Uno (geschlossen wegen Umbau)' }, 'disused'],
+    [{ name: 'Uno (temporarily closed)' }, 'disused'],
     [{ access: 'private' }, 'private'],
     [{ building: 'construction' }, 'under construction'],
   ])('skips a café with %j: %s', async (tags, reason) => {
@@ -86,6 +89,7 @@ describe('collectPlaces', () => {
       '1 King Street',
     ],
     ['CA', { 'addr:street': 'King Street' }, 'King Street'],
+    ['CA', { 'addr:street': 'King Street;Bay Street' }, 'King Street'],
     ['AT', { 'addr:housenumber': '1', 'addr:suburb': 'Neubau' }, 'Neubau'],
     ['AT', { 'addr:housenumber': '1' }, null],
     [
@@ -138,6 +142,25 @@ describe('collectPlaces', () => {
   ])('reads %j as %j', async (tags, expected) => {
     expect(await parseCafe(tags)).toMatchObject(expected);
   });
+
+  test('keeps a café whose name states its closing day', async () => {
+    expect(await parseCafe({ name: 'Uno (closed Mondays)' })).toBeDefined();
+  });
+
+  test.each([
+    [{ name: 'Schwechat' }, 1],
+    [{ name: 'Vienna' }, 0],
+    [{ name: 'Wien', 'name:en': 'Vienna' }, 0],
+  ])(
+    'collects the city %j as %i neighbourhoods of Vienna',
+    async (tags, count) => {
+      const { neighbourhoods } = await collectFeature({
+        ...tags,
+        place: 'city',
+      });
+      expect(neighbourhoods).toHaveLength(count);
+    },
+  );
 
   test('collects a suburb as a neighbourhood', async () => {
     expect(await collectFeature({ name: 'Neubau', place: 'suburb' })).toEqual({

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { OsmTags, PlaceRecord } from '../../types/place-import.types';
+import { splitTagValues } from './osm-tags';
 
 /** Countries that write the house number before the street. The others write it after. */
 const NUMBER_FIRST_COUNTRY_CODES = new Set(
@@ -40,7 +41,9 @@ export function parseAddress(
   tags: OsmTags,
   countryCode: string,
 ): Pick<PlaceRecord, 'address' | 'street' | 'houseNumber'> {
-  const street = tags['addr:street'] ?? tags['addr:place'] ?? null;
+  const [street = null] = splitTagValues(
+    tags['addr:street'] ?? tags['addr:place'],
+  );
   const houseNumber =
     (street && tags['addr:housenumber']?.replace(/ ?; ?/g, ', ')) ?? null;
   const streetParts = NUMBER_FIRST_COUNTRY_CODES.has(countryCode)

@@ -94,8 +94,17 @@ const INDOOR_TAGS: TagFilter = {
   ],
 };
 
+/** Tokyo's wards, and the neighbours of Boston, are mapped as cities. */
 const NEIGHBOURHOOD_TAGS: TagFilter = {
-  place: ['neighbourhood', 'quarter', 'suburb', 'borough', 'village', 'town'],
+  place: [
+    'neighbourhood',
+    'quarter',
+    'suburb',
+    'borough',
+    'village',
+    'town',
+    'city',
+  ],
 };
 
 /** A prefixed key such as `disused:amenity` needs no rule, because it matches no category. */
@@ -130,7 +139,7 @@ const EXCLUSION_RULES: { reason: string; tags: TagFilter }[] = [
 
 /** Mappers often mark a closure in the name and leave the tags. */
 const CLOSED_NAME_PATTERN =
-  /[(（](permanently |dauerhaft )?(closed|geschlossen|fermé|cerrado|chiuso|閉店)[)）]/i;
+  /[(（](permanently |temporarily |dauerhaft |vorübergehend )?(closed|geschlossen|fermé|cerrado|chiuso|閉店)([)）]| due to | for renovation| wegen )/i;
 
 function findCategoryRules(tags: OsmTags): CategoryRule[] {
   return CATEGORY_RULES.filter(rule => matchesTags(tags, rule.tags));

@@ -7,6 +7,7 @@ import type {
   PlaceRecord,
 } from '../../types/place-import.types';
 import { isWithinCity } from '../../utils/city.utils';
+import { normalizeName } from '../../utils/text.utils';
 import { parseAddress } from './place-address';
 import {
   parseDiet,
@@ -85,6 +86,12 @@ function toPlaceRecord(
   };
 }
 
+function isNamedAsCity(tags: OsmTags, city: City): boolean {
+  return [tags.name, tags['name:en']].some(
+    name => name && normalizeName(name) === normalizeName(city.name),
+  );
+}
+
 function addFeature(
   collection: PlaceCollection,
   feature: OsmFeature,
@@ -100,7 +107,9 @@ function addFeature(
   }
   // A quarter can be an attraction as well.
   if (isNeighbourhood(feature.tags)) {
-    collection.neighbourhoods.push(namedPoint);
+    if (!isNamedAsCity(feature.tags, city)) {
+      collection.neighbourhoods.push(namedPoint);
+    }
     return null;
   }
   return 'reason' in place ? place : null;
