@@ -2,10 +2,12 @@ import { sumBy } from 'es-toolkit';
 import type { GuideRefreshResult } from '../services/guide-generation.service';
 import { describeIgnoredColumn } from '../services/sync/record-validation';
 import type {
+  ExpiredForecast,
   ImportCounts,
   SkipSummary,
   SourceReport,
 } from '../types/source.types';
+import { getSourceLabel } from '../utils/source-location.utils';
 
 export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
@@ -47,6 +49,10 @@ export function formatSourceReport(report: SourceReport): string {
         ),
       ].join('\n');
   }
+}
+
+export function formatExpiredForecast(forecast: ExpiredForecast): string {
+  return `weather ${getSourceLabel(forecast)}: EXPIRED: the forecast ended at ${forecast.endsAt.toISOString()}, so it provides no weather`;
 }
 
 export function formatGuideResult({

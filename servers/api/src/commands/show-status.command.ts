@@ -4,13 +4,18 @@ import {
   listCityStatuses,
   type CityStatus,
 } from '../db/repositories/city-status.repository';
+import { listExpiredForecasts } from '../db/repositories/forecast.repository';
 import { listCitySources } from '../db/repositories/source.repository';
 import { SOURCE_KINDS } from '../types/city.types';
 import type { CoreDependencies } from '../types/dependency.types';
 import type { Source } from '../types/source.types';
 import { getSourceLabel } from '../utils/source-location.utils';
 import { runWithDependencies } from './command-runner';
-import { formatCount, formatImportCounts } from './report-format';
+import {
+  formatCount,
+  formatExpiredForecast,
+  formatImportCounts,
+} from './report-format';
 
 function formatShareWithHours(share: number | null): string {
   return share === null ? '' : `, ${Math.round(share * 100)}% with hours`;
@@ -40,7 +45,11 @@ function printSource(source: Source, shareWithHours: number | null): void {
   }
 }
 
-async function printStatus({ database }: CoreDependencies): Promise<void> {
+async function printStatus({
+  database,
+  clock,
+}: CoreDependencies): Promise<void> {
+  const now = clock.getCurrentTime();
   const cities = await listCityStatuses(database);
   const sharesWithHours = await getSharesWithHours(database);
   if (cities.length === 0) {
@@ -53,6 +62,13 @@ async function printStatus({ database }: CoreDependencies): Promise<void> {
       ({ kind }) => SOURCE_KINDS.indexOf(kind),
     ])) {
       printSource(source, sharesWithHours.get(source.id) ?? null);
+    }
+    for (const forecast of await listExpiredForecasts(
+      database,
+      city.key,
+      now,
+    )) {
+      console.log(`  ${formatExpiredForecast(forecast)}`);
     }
   }
 }

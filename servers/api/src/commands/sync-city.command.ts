@@ -1,7 +1,11 @@
 import path from 'node:path';
 import { syncCity, type SyncProgress } from '../services/city-sync.service';
 import { runWithDependencies } from './command-runner';
-import { formatGuideResult, formatSourceReport } from './report-format';
+import {
+  formatExpiredForecast,
+  formatGuideResult,
+  formatSourceReport,
+} from './report-format';
 
 function printProgress({
   kind,
@@ -18,17 +22,21 @@ export async function runCommand(
 ): Promise<void> {
   // npm runs scripts in the repository root, and passes the caller's directory as INIT_CWD.
   const cityFilePath = path.resolve(process.env.INIT_CWD ?? '', file);
-  const { city, sources, guide } = await runWithDependencies(dependencies =>
-    syncCity(dependencies, cityFilePath, {
-      isDryRun: options.dryRun,
-      isForced: options.force,
-      onProgress: printProgress,
-    }),
+  const { city, sources, expiredForecasts, guide } = await runWithDependencies(
+    dependencies =>
+      syncCity(dependencies, cityFilePath, {
+        isDryRun: options.dryRun,
+        isForced: options.force,
+        onProgress: printProgress,
+      }),
   );
 
   console.log(`\n${city.name} (${city.key})`);
   for (const source of sources) {
     console.log(`  ${formatSourceReport(source)}`);
+  }
+  for (const forecast of expiredForecasts) {
+    console.log(`  ${formatExpiredForecast(forecast)}`);
   }
   console.log(
     guide ? `  ${formatGuideResult(guide)}` : 'Dry run: nothing was written.',

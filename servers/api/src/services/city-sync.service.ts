@@ -2,10 +2,12 @@ import { compact, uniq } from 'es-toolkit';
 import { runInImportSession } from '../db/import-session';
 import { upsertCity } from '../db/repositories/city-import.repository';
 import { findCity } from '../db/repositories/city.repository';
+import { listExpiredForecasts } from '../db/repositories/forecast.repository';
 import { findSource } from '../db/repositories/source.repository';
 import { SOURCE_KINDS, type City, type CityFile } from '../types/city.types';
 import type { CoreDependencies } from '../types/dependency.types';
 import type {
+  ExpiredForecast,
   Source,
   SourceOutcome,
   SourceReport,
@@ -38,6 +40,7 @@ interface SyncOptions {
 export interface SyncReport {
   city: City;
   sources: SourceReport[];
+  expiredForecasts: ExpiredForecast[];
   /** Null in a dry run. */
   guide: GuideRefreshResult | null;
 }
@@ -86,20 +89,28 @@ export async function syncCity(
   const { database, clock } = dependencies;
   const cityFile = await readCityFile(cityFilePath);
   const { city } = cityFile;
-  const sources = await runInImportSession(
+  const importReport = await runInImportSession(
     database,
     { cityKey: city.key, isDryRun },
-    session =>
-      syncCityFile(
-        { ...session, city, now: clock.getCurrentTime(), isForced },
+    async session => {
+      const now = clock.getCurrentTime();
+      const sources = await syncCityFile(
+        { ...session, city, now, isForced },
         cityFile,
         onProgress,
-      ),
+      );
+      const expiredForecasts = await listExpiredForecasts(
+        session.transaction,
+        city.key,
+        now,
+      );
+      return { sources, expiredForecasts };
+    },
   );
   const guide = isDryRun
     ? null
     : await refreshCityGuide(dependencies, city.key);
-  return { city, sources, guide };
+  return { city, ...importReport, guide };
 }
 
 /** Refreshes one stored source. A failure is recorded and then thrown, so that the job is retried. */

@@ -34,6 +34,11 @@ export interface Source<Kind extends SourceKind = SourceKind>
   lastError: string | null;
 }
 
+/** A weather source whose last hour has passed. */
+export interface ExpiredForecast extends SourceDefinition {
+  endsAt: Date;
+}
+
 export interface SourceSuccess extends ImportCounts {
   status: 'imported' | 'unchanged';
   ignoredColumns?: string[];

@@ -1,5 +1,6 @@
 import { createTemporaryDatabase } from '@cityvane/dev/database/database-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { listExpiredForecasts } from '../../db/repositories/forecast.repository';
 import {
   createCityDirectory,
   createFeature,
@@ -8,6 +9,7 @@ import {
   toGeoJson,
 } from '../helpers/city-directory';
 import { startEntryProcess } from '../helpers/entry-process';
+import { createForecastText } from '../helpers/forecast-file';
 import { sendGetRequest } from '../helpers/place-helpers';
 import { insertUser, VIENNA_CENTER } from '../helpers/row-builders';
 import { setUpDatabase } from '../helpers/test-database';
@@ -109,6 +111,44 @@ describe('show-status', () => {
       '    last success: never',
       '    last error: the file does not exist',
     ]);
+  });
+});
+
+describe('a forecast', () => {
+  const SOURCES = { weather: toEntries('forecast.json') };
+  const EXPIRED_LINE =
+    'weather forecast.json: EXPIRED: the forecast ended at 2020-01-01T12:00:00.000Z';
+
+  function createCityWithForecast(lastHour) {
+    return createCityDirectory(database, {
+      'forecast.json': createForecastText({ hourly: { time: [lastHour] } }),
+    });
+  }
+
+  test('that has expired is reported by sync-city, which exits with 0', async () => {
+    const cityFilePath =
+      createCityWithForecast('2020-01-01T12:00').writeCityFile(SOURCES);
+    expect(await runOperator(['sync-city', cityFilePath])).toMatchObject({
+      exitCode: 0,
+      output: expect.stringContaining(EXPIRED_LINE),
+    });
+  });
+
+  test('that has expired is reported by show-status', async () => {
+    await createCityWithForecast('2020-01-01T12:00').syncSources(SOURCES);
+    const { output } = await runOperator(['show-status']);
+    expect(output).toContain(EXPIRED_LINE);
+  });
+
+  test('has not expired during its last hour', async () => {
+    await createCityWithForecast('2027-02-03T12:00').syncSources(SOURCES);
+    expect(
+      await listExpiredForecasts(
+        database,
+        'vienna',
+        new Date('2027-02-03T11:59Z'),
+      ),
+    ).toEqual([]);
   });
 });
 

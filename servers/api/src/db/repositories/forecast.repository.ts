@@ -1,6 +1,7 @@
 import type { Coordinates } from '@cityvane/shared';
 import type { PoolClient } from 'pg';
 import type { ForecastHour } from '../../types/dependency.types';
+import type { ExpiredForecast } from '../../types/source.types';
 import type { Queryable } from '../database';
 
 export async function replaceForecast(
@@ -40,6 +41,24 @@ export async function listNearestForecastHours(
      WHERE position <-> to_position($1, $2) <= $3
      ORDER BY starts_at, position <-> to_position($1, $2), source_id`,
     [point.lat, point.lng, maxDistanceM],
+  );
+  return rows;
+}
+
+export async function listExpiredForecasts(
+  database: Queryable,
+  cityKey: string,
+  now: Date,
+): Promise<ExpiredForecast[]> {
+  const { rows } = await database.query<ExpiredForecast>(
+    `SELECT kind, location, entry, ends_at AS "endsAt"
+     FROM sources, LATERAL (
+       SELECT max(starts_at) + interval '1 hour' AS ends_at
+       FROM forecast_hours WHERE source_id = sources.id
+     ) AS forecast
+     WHERE city_key = $1 AND ends_at <= $2
+     ORDER BY id`,
+    [cityKey, now],
   );
   return rows;
 }
