@@ -10,6 +10,7 @@ import type { City } from '../../types/city.types';
 import type { TimeRange } from '../../types/event.types';
 import type { SectionContent } from '../../types/guide.types';
 import { normalizeName } from '../../utils/text.utils';
+import { findStartedEventEnd } from '../../utils/event-time.utils';
 import { fromLocalTime, toLocalTime } from '../../utils/timezone.utils';
 import { createGuideItem, MAX_SECTION_ITEM_COUNT } from './guide-item';
 
@@ -101,18 +102,16 @@ async function selectEvents(
 }
 
 function formatEventTime(
-  { startsAt, endsAt, isAllDay }: GuideEvent,
+  event: GuideEvent,
   timezone: string,
   now: Date,
 ): string {
-  const format = isAllDay ? 'ddd D MMM' : 'ddd D MMM, HH:mm';
-  if (startsAt >= now || endsAt === null) {
-    return toLocalTime(startsAt, timezone).format(format);
+  const format = event.isAllDay ? 'ddd D MMM' : 'ddd D MMM, HH:mm';
+  const end = findStartedEventEnd(event, timezone, now);
+  if (!end) {
+    return toLocalTime(event.startsAt, timezone).format(format);
   }
-  // An all-day event ends at the midnight after its last day.
-  const end = toLocalTime(endsAt, timezone).subtract(Number(isAllDay), 'day');
-  const isThisYear = end.isSame(toLocalTime(now, timezone), 'year');
-  return `On now, until ${end.format(isThisYear ? format : 'D MMM YYYY')}`;
+  return `On now, until ${end.localTime.format(end.isThisYear ? format : 'D MMM YYYY')}`;
 }
 
 function describeEvent(

@@ -7,6 +7,7 @@ import type {
   Subscriber,
   UpcomingEvent,
 } from '../../types/weekly-selection.types';
+import { findStartedEventEnd } from '../../utils/event-time.utils';
 import { toLocalTime } from '../../utils/timezone.utils';
 
 /** Keeps five titles in any script within the 4 KB that push services accept. */
@@ -14,19 +15,14 @@ const MAX_PUSH_TITLE_LENGTH = 60;
 
 /** Formats the start in the city's timezone, or the end of an event that has started. */
 export function formatEventTime(event: UpcomingEvent, now: Date): string {
-  const { startsAt, endsAt, isAllDay, timezone } = event;
+  const { startsAt, isAllDay, timezone } = event;
   const timeFormat = isAllDay ? '' : ', HH:mm';
-  if (startsAt >= now || endsAt === null) {
+  const end = findStartedEventEnd(event, timezone, now);
+  if (!end) {
     return toLocalTime(startsAt, timezone).format(`ddd D MMM${timeFormat}`);
   }
-  // An all-day event ends at the midnight after its last date.
-  const localEnd = toLocalTime(endsAt, timezone).subtract(
-    isAllDay ? 1 : 0,
-    'day',
-  );
-  const isThisYear = localEnd.isSame(toLocalTime(now, timezone), 'year');
-  return localEnd.format(
-    `[Until] ddd D MMM${isThisYear ? '' : ' YYYY'}${timeFormat}`,
+  return end.localTime.format(
+    `[Until] ddd D MMM${end.isThisYear ? '' : ' YYYY'}${timeFormat}`,
   );
 }
 

@@ -1,0 +1,28 @@
+import type { Dayjs } from 'dayjs';
+import { toLocalTime } from './timezone.utils';
+
+interface EventTimes {
+  startsAt: Date;
+  endsAt: Date | null;
+  isAllDay: boolean;
+}
+
+/** Returns the local end of an event that has started. Null before its start, or without an end. */
+export function findStartedEventEnd(
+  { startsAt, endsAt, isAllDay }: EventTimes,
+  timezone: string,
+  now: Date,
+): { localTime: Dayjs; isThisYear: boolean } | null {
+  if (startsAt >= now || endsAt === null) {
+    return null;
+  }
+  // An all-day event ends at the midnight after its last date.
+  const localTime = toLocalTime(endsAt, timezone).subtract(
+    isAllDay ? 1 : 0,
+    'day',
+  );
+  return {
+    localTime,
+    isThisYear: localTime.isSame(toLocalTime(now, timezone), 'year'),
+  };
+}
