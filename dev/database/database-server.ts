@@ -1,4 +1,4 @@
-import { createDatabase } from '@cityvane/api/src/db/database';
+import { runWithPool } from '@cityvane/api/src/db/database';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
@@ -21,12 +21,9 @@ export async function queryServer(
   sql: string,
   values: unknown[] = [],
 ): Promise<pg.QueryResult> {
-  const database = createDatabase(getDatabaseUrl('postgres'));
-  try {
-    return await database.query(sql, values);
-  } finally {
-    await database.end();
-  }
+  return runWithPool(getDatabaseUrl('postgres'), database =>
+    database.query(sql, values),
+  );
 }
 
 interface TemporaryDatabase {

@@ -1,7 +1,7 @@
 import { systemClock } from '@cityvane/shared';
 import type { Pool } from 'pg';
 import { loadDatabaseConfig } from '../config';
-import { createDatabase } from '../db/database';
+import { runWithPool } from '../db/database';
 import { assertMigrationsApplied } from '../db/migrate';
 import type { CoreDependencies } from '../types/dependency.types';
 
@@ -9,12 +9,7 @@ import type { CoreDependencies } from '../types/dependency.types';
 export async function runWithDatabase<Result>(
   operation: (database: Pool) => Promise<Result>,
 ): Promise<Result> {
-  const database = createDatabase(loadDatabaseConfig(process.env).DATABASE_URL);
-  try {
-    return await operation(database);
-  } finally {
-    await database.end();
-  }
+  return runWithPool(loadDatabaseConfig(process.env).DATABASE_URL, operation);
 }
 
 /** As `runWithDatabase`, but refuses a database with pending migrations. */

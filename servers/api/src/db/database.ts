@@ -41,6 +41,19 @@ export function createDatabase(
   return database;
 }
 
+/** Runs `operation` on a new pool, then closes its connections. */
+export async function runWithPool<Result>(
+  databaseUrl: string,
+  operation: (database: Pool) => Promise<Result>,
+): Promise<Result> {
+  const database = createDatabase(databaseUrl);
+  try {
+    return await operation(database);
+  } finally {
+    await database.end();
+  }
+}
+
 async function tryRollback(client: PoolClient): Promise<boolean> {
   try {
     await client.query('ROLLBACK');
