@@ -5,17 +5,17 @@ const MAX_NESTING_DEPTH = 50;
 export type JsonLdNode = Record<string, unknown>;
 
 /** Any JSON-LD value may be an array. */
-function toArray(value: unknown): unknown[] {
+function getValues(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [value];
 }
 
 export function getNodes(value: unknown): JsonLdNode[] {
-  return toArray(value).filter(isPlainObject);
+  return getValues(value).filter(isPlainObject);
 }
 
 /** Reads literals, value objects and the names of nodes. */
 export function getLiterals(value: unknown): string[] {
-  return toArray(value)
+  return getValues(value)
     .map(item =>
       isPlainObject(item) ? (item['@value'] ?? item.name ?? item['@id']) : item,
     )
