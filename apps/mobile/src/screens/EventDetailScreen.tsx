@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CacheBanner } from '../components/CacheBanner';
-import { DetailSkeleton } from '../components/DetailSkeleton';
-import { ErrorState } from '../components/ErrorState';
+import { DetailFallback } from '../components/DetailFallback';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { isEventUnlistedError, useEvent } from '../hooks/useEvent';
 import type { RootScreenProps } from '../navigation/navigation.types';
@@ -31,15 +30,7 @@ export function EventDetailScreen({
     );
   }
   if (!event) {
-    return (
-      <ScreenScrollView>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <DetailSkeleton />
-        )}
-      </ScreenScrollView>
-    );
+    return <DetailFallback error={error} onRetry={refetch} />;
   }
   return (
     <EventDetailContent

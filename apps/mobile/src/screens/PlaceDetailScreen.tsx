@@ -2,9 +2,8 @@ import { faStoreSlash } from '@fortawesome/free-solid-svg-icons/faStoreSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../components/AppButton';
-import { DetailSkeleton } from '../components/DetailSkeleton';
+import { DetailFallback } from '../components/DetailFallback';
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { usePlaceDetail } from '../hooks/usePlaceDetail';
 import type { RootScreenProps } from '../navigation/navigation.types';
@@ -51,15 +50,7 @@ function PlaceContent({ route, navigation }: PlaceDetailProps): ReactElement {
     );
   }
   if (!place) {
-    return (
-      <ScreenScrollView>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <DetailSkeleton />
-        )}
-      </ScreenScrollView>
-    );
+    return <DetailFallback error={error} onRetry={refetch} />;
   }
   return (
     <PlacePage place={place} refetchError={error} updatedAt={dataUpdatedAt} />
